@@ -1,0 +1,28 @@
+const ES_MODULE_PACKAGES = ['immer', 'react-redux', '@reduxjs', 'standard-navigation'];
+
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    setupFiles: [
+      '<rootDir>/tests/support/mock-native-modules.ts',
+      '<rootDir>/tests/support/seed-property-tests.ts',
+    ],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+    ),
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test of a run with a cold cache also pays for transforming React Native.
+  testTimeout: 180_000,
+};

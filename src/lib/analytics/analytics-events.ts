@@ -1,0 +1,43 @@
+import type { JobStatus } from '../jobs/job';
+import type { QuoteLayout } from '../quote/quote-document';
+
+/** Route patterns, which contain no id and no query string. */
+export const SCREEN_NAMES = [
+  '/',
+  '/clients',
+  '/clients/[id]',
+  '/insights',
+  '/jobs/new',
+  '/jobs/[id]',
+  '/jobs/[id]/actuals',
+  '/jobs/[id]/edit',
+  '/jobs/[id]/quote',
+  '/paywall',
+  '/price',
+  '/search',
+  '/settings',
+  '/settings/backup',
+  '/settings/business',
+  '/settings/defaults',
+  '/settings/saved-costs',
+] as const;
+export type ScreenName = (typeof SCREEN_NAMES)[number];
+
+type NoProps = Record<string, never>;
+
+/** The closed set of events. No property type admits free text or an amount. */
+export interface AnalyticsEvents {
+  screenViewed: { screen: ScreenName };
+  jobCreated: { jobsCount: number; costLineCount: number };
+  jobDeleted: { jobsCount: number };
+  jobStatusChanged: { status: JobStatus };
+  quoteShared: { layout: QuoteLayout };
+  actualsRecorded: { costLineCount: number };
+  reminderSet: NoProps;
+  csvExported: { jobsCount: number };
+  backupCreated: { jobsCount: number };
+  backupRestored: { jobsCount: number };
+  proPurchased: NoProps;
+}
+
+export type AnalyticsEventName = keyof AnalyticsEvents;
