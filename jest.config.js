@@ -6,6 +6,7 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/tests/native/'],
     setupFiles: [
       '<rootDir>/tests/support/mock-native-modules.ts',
       '<rootDir>/tests/support/seed-property-tests.ts',
@@ -21,8 +22,16 @@ function createProject(platform) {
   };
 }
 
+/** Checks the generated native projects and the Swift sources, which no preset affects. */
+const NATIVE_PROJECT = {
+  displayName: 'native',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/tests/native/**/*.test.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+};
+
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [createProject('ios'), createProject('android'), NATIVE_PROJECT],
   // The first test of a run with a cold cache also pays for transforming React Native.
   testTimeout: 180_000,
 };

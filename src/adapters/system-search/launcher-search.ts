@@ -7,7 +7,6 @@ import { createRequestEmitter } from '@/lib/system-search/request-emitter';
 import { resolveRequestHref } from '@/lib/system-search/system-request';
 import type { SystemSearch } from '@/services/system-search';
 
-
 /** Resource names from `androidIcons` in app.json. */
 const ICON_NAMES: Record<QuickActionName | 'job', string> = {
   newJob: 'shortcut_new_job',

@@ -8,8 +8,6 @@ import { resolveRequestHref } from '@/lib/system-search/system-request';
 import type { Logger } from '@/services/logger';
 import type { SystemSearch } from '@/services/system-search';
 
-
-
 const ICON_NAMES: Record<QuickActionName, string> = {
   newJob: 'symbol:plus',
   findClientJobs: 'symbol:person.2',
