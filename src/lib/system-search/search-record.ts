@@ -12,7 +12,7 @@ export function buildJobHref(jobId: string): string {
   return `/jobs/${jobId}`;
 }
 
-export function buildSearchRecord(job: Job, clientName: string): SearchRecord {
+export function buildSearchRecord(job: Job, clientName: string | undefined): SearchRecord {
   return {
     href: buildJobHref(job.id),
     // Spotlight and launchers match reliably on the title only, so it holds all three identifiers.
@@ -21,9 +21,9 @@ export function buildSearchRecord(job: Job, clientName: string): SearchRecord {
   };
 }
 
-export function areRecordsEqual(first: SearchRecord, second: SearchRecord): boolean {
+export function areRecordsEqual(first: SearchRecord, second: SearchRecord | undefined): boolean {
   return (
-    first.href === second.href &&
+    first.href === second?.href &&
     first.title === second.title &&
     first.description === second.description
   );

@@ -1,7 +1,7 @@
-import { Big } from 'big.js';
 import { z } from 'zod/v3';
 
 import { idSchema } from '../field-schemas';
+import { toDecimal } from '../money/decimal';
 
 import { QUICK_ACTIONS } from './quick-actions';
 import { buildJobHref } from './search-record';
@@ -22,7 +22,7 @@ function isPublishedHref(href: string): boolean {
 
 /** Uses a decimal point and no exponent, which is the number format of every link. */
 function formatLinkNumber(value: number): string {
-  return Number.isFinite(value) ? new Big(value).toFixed() : String(value);
+  return Number.isFinite(value) ? toDecimal(value).toFixed() : String(value);
 }
 
 /**
