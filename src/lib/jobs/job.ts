@@ -36,6 +36,7 @@ const reminderSchema = z.object({
 });
 
 const quoteRevisionSchema = z.object({
+  layout: z.enum(QUOTE_LAYOUTS),
   createdAt: timestampSchema,
   quote: quoteDocumentSchema,
 });

@@ -1,0 +1,86 @@
+import { ZodArray, ZodNumber, type ZodObject, ZodString, type ZodTypeAny } from 'zod/v3';
+
+import type { RecordAddress } from './storage-keys';
+
+import type { TableName } from '@/lib/database/database';
+import { migrateRecord, SCHEMA_VERSION } from '@/lib/database/migrations';
+import { RECORD_SCHEMAS } from '@/lib/database/record-schemas';
+import { OperationError } from '@/lib/operation-error';
+
+/** Android writes a row of more than about 2 MB but cannot read it back. */
+const MAX_VALUE_BYTES = 1_900_000;
+/**
+ * iOS keeps a value of up to 1,024 characters in a manifest and a longer one in a file. A value
+ * that shrinks across that boundary is lost on a kill, so every value is padded beyond it.
+ */
+const MIN_VALUE_LENGTH = 1_025;
+
+export type DecodedRecord =
+  { status: 'valid'; record: unknown } | { status: 'corrupt' } | { status: 'newerVersion' };
+
+/** Throws when `record` violates the schema of `table` or could not be read back. */
+export function encodeRecord(table: TableName, record: unknown): string {
+  RECORD_SCHEMAS[table].parse(record);
+  const value = JSON.stringify({ schemaVersion: SCHEMA_VERSION, record });
+  const byteCount = new TextEncoder().encode(value).length;
+  if (byteCount > MAX_VALUE_BYTES) {
+    throw new OperationError(
+      'recordTooLarge',
+      `${table} record of ${byteCount} bytes exceeds ${MAX_VALUE_BYTES}`,
+    );
+  }
+  return value.padEnd(MIN_VALUE_LENGTH);
+}
+
+export function decodeRecord(address: RecordAddress | null, value: string): DecodedRecord {
+  try {
+    const envelope: { schemaVersion: number; record: unknown } = JSON.parse(value);
+    const { schemaVersion } = envelope;
+    if (!Number.isInteger(schemaVersion) || schemaVersion < 1) return { status: 'corrupt' };
+    if (schemaVersion > SCHEMA_VERSION) return { status: 'newerVersion' };
+    if (address === null) return { status: 'corrupt' };
+    const record = migrateRecord(address.table, envelope.record, schemaVersion);
+    return isWellFormed(address, record) ? { status: 'valid', record } : { status: 'corrupt' };
+  } catch {
+    return { status: 'corrupt' };
+  }
+}
+
+/**
+ * Checks the top-level fields of a collection record only. `encodeRecord` validated the rest, and
+ * validating every cost line again would take several times as long as the whole launch.
+ */
+function isWellFormed(address: RecordAddress, record: unknown): boolean {
+  if (!('id' in address)) return RECORD_SCHEMAS[address.table].safeParse(record).success;
+  const fields = record as Record<string, unknown>;
+  return (
+    fields.id === address.id &&
+    FIELD_CHECKS[address.table].every(({ name, isValid }) => isValid(fields[name]))
+  );
+}
+
+interface FieldCheck {
+  name: string;
+  isValid: (value: unknown) => boolean;
+}
+
+function createTypeCheck(schema: ZodTypeAny): FieldCheck['isValid'] {
+  if (schema instanceof ZodArray) return Array.isArray;
+  if (schema instanceof ZodString) return (value) => typeof value === 'string';
+  if (schema instanceof ZodNumber) return (value) => typeof value === 'number';
+  return (value) => value !== undefined;
+}
+
+function createFieldChecks(schema: ZodObject<Record<string, ZodTypeAny>>): FieldCheck[] {
+  return Object.entries(schema.shape).map(([name, fieldSchema]) => ({
+    name,
+    isValid: createTypeCheck(fieldSchema),
+  }));
+}
+
+const FIELD_CHECKS = {
+  logos: createFieldChecks(RECORD_SCHEMAS.logos),
+  clients: createFieldChecks(RECORD_SCHEMAS.clients),
+  jobs: createFieldChecks(RECORD_SCHEMAS.jobs),
+  savedCosts: createFieldChecks(RECORD_SCHEMAS.savedCosts),
+};
