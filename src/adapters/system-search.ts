@@ -1,6 +1,5 @@
 import * as QuickActions from 'expo-quick-actions';
 
-
 import { loadSystemSearchModule } from '../../modules/system-search';
 
 import { createLauncherSearch } from './system-search/launcher-search';

@@ -1,4 +1,3 @@
-
 import type { Analytics } from './analytics';
 import type { Application } from './application';
 import type { BillingService } from './billing';

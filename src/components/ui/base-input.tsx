@@ -1,0 +1,46 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { use, type ReactElement, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { SheetContext } from './sheet-context';
+
+import { MIN_TOUCH_TARGET, TEXT_STYLES, useTheme } from '@/theme';
+
+export interface BaseInputProps extends TextInputProps {
+  /** The accessible name. */
+  label: string;
+  ref?: Ref<TextInput>;
+}
+
+/** An unframed, themed text input. */
+export function BaseInput({ label, style, ...props }: BaseInputProps): ReactElement {
+  const { colors, colorScheme } = useTheme();
+  // A sheet rises with the keyboard only for the sheet library's own input.
+  const Input = use(SheetContext)
+    ? (BottomSheetTextInput as unknown as typeof TextInput)
+    : TextInput;
+  return (
+    <Input
+      aria-label={label}
+      keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.textSecondary}
+      selectionColor={colors.profitFill}
+      style={[styles.input, { color: colors.textPrimary }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_TARGET,
+    padding: 0,
+    // No line height: on iOS it shifts the text of a single-line input off centre.
+    fontFamily: TEXT_STYLES.body.fontFamily,
+    fontSize: TEXT_STYLES.body.fontSize,
+  },
+});

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING, useTheme } from '@/theme';
+
+export function Divider(): ReactElement {
+  const { colors } = useTheme();
+  return <View style={[styles.divider, { backgroundColor: colors.divider }]} />;
+}
+
+const styles = StyleSheet.create({
+  divider: { height: 1, marginLeft: SPACING.rowHorizontal },
+});

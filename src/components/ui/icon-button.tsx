@@ -1,0 +1,27 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from './icon';
+import { Touchable } from './touchable';
+
+import type { ColorName } from '@/theme';
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  color?: ColorName;
+}
+
+export function IconButton({ icon, label, onPress, color }: IconButtonProps): ReactElement {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+      <Icon icon={icon} color={color} size={22} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center' },
+});

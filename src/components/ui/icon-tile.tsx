@@ -1,0 +1,32 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './icon';
+
+import { RADII, useTheme, type ColorName } from '@/theme';
+
+interface IconTileProps {
+  icon: LucideIcon;
+  color: ColorName;
+  backgroundColor: ColorName;
+}
+
+export function IconTile({ icon, color, backgroundColor }: IconTileProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.tile, { backgroundColor: colors[backgroundColor] }]}>
+      <Icon icon={icon} color={color} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: 40,
+    height: 40,
+    borderRadius: RADII.input,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,26 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+
+import { Icon } from './icon';
+import { ListRow } from './list-row';
+
+interface LinkRowProps {
+  icon: LucideIcon;
+  title: string;
+  subtitle?: string;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+  onPress: () => void;
+}
+
+/** A settings row that opens what it names. */
+export function LinkRow({ icon, trailing, ...rowProps }: LinkRowProps): ReactElement {
+  return (
+    <ListRow
+      leading={<Icon icon={icon} />}
+      trailing={trailing ?? <Icon icon={ChevronRight} color="textSecondary" size={18} />}
+      {...rowProps}
+    />
+  );
+}

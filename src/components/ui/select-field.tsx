@@ -1,0 +1,44 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Field } from './field';
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+import { RADII, useTheme } from '@/theme';
+
+interface SelectFieldProps {
+  label: string;
+  value: string;
+  onPress: () => void;
+}
+
+/** A field whose value is chosen in a sheet. */
+export function SelectField({ label, value, onPress }: SelectFieldProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Field label={label}>
+      <Touchable
+        aria-label={`${label}, ${value}`}
+        onPress={onPress}
+        style={[styles.box, { backgroundColor: colors.surface, borderColor: colors.inputBorder }]}
+      >
+        <Text>{value}</Text>
+        <Icon icon={ChevronDown} size={18} />
+      </Touchable>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: 13,
+    borderRadius: RADII.input,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,126 @@
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DISCARD_CHANGES_PROMPT, useConfirmation } from './confirm-provider';
+import { IconButton } from './icon-button';
+import { useHiddenBackground } from './overlay-background';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './sheet-chrome';
+import { SheetContext } from './sheet-context';
+import { Text } from './text';
+import { useBackHandler } from './use-back-handler';
+import type { SheetController } from './use-sheet';
+
+import { SPACING, TRANSITION_MS } from '@/theme';
+
+const LIST_SNAP_POINTS = ['85%'];
+const ANIMATION_CONFIG = { duration: TRANSITION_MS };
+
+interface SheetProps {
+  controller: SheetController;
+  title: string;
+  /** Mounted on each opening, so its state starts afresh. */
+  children: ReactNode;
+  /** Gives the sheet a fixed height, for content that brings its own scrolling list. */
+  hasList?: boolean;
+}
+
+export function Sheet({ controller, title, children, hasList = false }: SheetProps): ReactElement {
+  const { isOpen, closeSheet, handleDismiss } = controller;
+  const insets = useSafeAreaInsets();
+  const requestConfirmation = useConfirmation();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  const [hasChanges, setHasChanges] = useState(false);
+
+  const requestClose = useCallback(async () => {
+    if (!hasChanges || (await requestConfirmation(DISCARD_CHANGES_PROMPT))) closeSheet();
+  }, [hasChanges, requestConfirmation, closeSheet]);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,
+    [requestClose],
+  );
+
+  useHiddenBackground(isOpen);
+  useBackHandler(isOpen, requestClose);
+  useEffect(() => {
+    // Dismissing a modal that is not presented stops the library from presenting it again.
+    if (isOpen) modalRef.current?.present();
+    else if (isPresentedRef.current) modalRef.current?.dismiss();
+    isPresentedRef.current = isOpen;
+  }, [isOpen]);
+
+  const content = (
+    <SheetContext value={setHasChanges}>
+      <View
+        onAccessibilityEscape={requestClose}
+        style={[styles.content, hasList && styles.listContent, !isOpen && styles.closing]}
+      >
+        <View style={styles.header}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <IconButton icon={X} label="Close" onPress={requestClose} />
+        </View>
+        {children}
+      </View>
+    </SheetContext>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      enableDynamicSizing={!hasList}
+      snapPoints={hasList ? LIST_SNAP_POINTS : undefined}
+      enablePanDownToClose={!hasChanges}
+      topInset={insets.top + 8}
+      // The keyboard overlays the window, and the library lifts the sheet only in these modes.
+      keyboardBehavior="interactive"
+      keyboardBlurBehavior="restore"
+      android_keyboardInputMode="adjustPan"
+      onDismiss={() => {
+        isPresentedRef.current = false;
+        handleDismiss();
+      }}
+    >
+      {hasList ? (
+        content
+      ) : (
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: Math.max(insets.bottom, 12) + 8 }}
+        >
+          {content}
+        </BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.screen, gap: 12 },
+  listContent: { flex: 1 },
+  // A second tap during the closing animation would repeat the sheet's action.
+  closing: { pointerEvents: 'none' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -12,
+    marginBottom: -6,
+  },
+});

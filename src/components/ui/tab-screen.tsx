@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from './screen';
+import { Text } from './text';
+
+import { SPACING } from '@/theme';
+
+interface TabScreenProps {
+  title: string;
+  headerAccessory?: ReactNode;
+  /** A `ScreenBody` or a list. */
+  children: ReactNode;
+}
+
+export function TabScreen({ title, headerAccessory, children }: TabScreenProps): ReactElement {
+  return (
+    <Screen>
+      <View style={styles.header}>
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+        {headerAccessory}
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 60,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    paddingHorizontal: SPACING.screen,
+  },
+});

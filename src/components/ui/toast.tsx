@@ -1,0 +1,98 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { Icon } from './icon';
+import type { LabelledAction } from './notice';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+import { RADII, SPACING, useTheme } from '@/theme';
+
+const TOAST_ICONS = { success: CircleCheck, info: Info, error: CircleAlert };
+const SHORT_DURATION_MS = 3_000;
+const LONG_DURATION_MS = 7_000;
+/** Clears the tab bar or a screen's footer. */
+const BOTTOM_OFFSET = 92;
+
+interface ToastOptions {
+  type: keyof typeof TOAST_ICONS;
+  title: string;
+  message?: string;
+  action?: LabelledAction;
+}
+
+export function showToast(options: ToastOptions): void {
+  const { title, message, action } = options;
+  AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
+  Toast.show({
+    type: 'card',
+    props: options,
+    visibilityTime: message || action ? LONG_DURATION_MS : SHORT_DURATION_MS,
+  });
+}
+
+function ToastCard({ type, title, message, action }: ToastOptions): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View role="alert" style={[styles.card, { backgroundColor: colors.textPrimary }]}>
+      <Icon icon={TOAST_ICONS[type]} color="screenBackground" />
+      <View style={styles.text}>
+        <Text variant="bodyStrong" color="screenBackground" numberOfLines={2}>
+          {title}
+        </Text>
+        {message && (
+          <Text variant="secondary" color="screenBackground">
+            {message}
+          </Text>
+        )}
+      </View>
+      {action && (
+        <Touchable
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        >
+          <Text variant="button" color="screenBackground" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  // A hidden toast stays mounted off screen, where a screen reader would still reach it.
+  card: ({ isVisible, props }) => (
+    <View aria-hidden={!isVisible} style={styles.container}>
+      <ToastCard {...props} />
+    </View>
+  ),
+  success: () => null,
+};
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignSelf: 'stretch', paddingHorizontal: SPACING.screen },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SPACING.rowHorizontal,
+    borderRadius: RADII.group,
+  },
+  text: { flex: 1, paddingVertical: 14 },
+  actionLabel: { textDecorationLine: 'underline' },
+});
