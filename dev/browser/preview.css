@@ -1,0 +1,98 @@
+/* The app draws its own focus state on text fields, as it must on a phone. */
+input,
+textarea {
+  outline: none;
+}
+
+/* Phones overlay their scroll indicators instead of reserving width for them. */
+* {
+  scrollbar-width: none;
+}
+
+.date-picker {
+  box-sizing: border-box;
+  width: 100%;
+  min-height: 48px;
+  padding: 0 14px;
+  border: 1px solid;
+  border-radius: 12px;
+  font-size: 16px;
+}
+
+.html-view {
+  position: absolute;
+  border: 0;
+  background: white;
+  transform-origin: top left;
+}
+
+.print-frame {
+  position: fixed;
+  visibility: hidden;
+}
+
+.share-sheet {
+  box-sizing: border-box;
+  width: 100%;
+  max-width: none;
+  margin: auto 0 0;
+  padding: 24px 20px calc(16px + env(safe-area-inset-bottom));
+  border: 0;
+  border-radius: 16px 16px 0 0;
+  color-scheme: light dark;
+  font-family: system-ui, sans-serif;
+}
+
+.share-sheet::backdrop {
+  background: rgb(0 0 0 / 40%);
+}
+
+.share-sheet h2 {
+  margin: 0;
+  font-size: 17px;
+  overflow-wrap: anywhere;
+}
+
+.share-sheet p {
+  margin: 4px 0 16px;
+  font-size: 14px;
+  opacity: 0.7;
+}
+
+.share-sheet button {
+  width: 100%;
+  min-height: 48px;
+  margin-top: 8px;
+  border: 0;
+  border-radius: 12px;
+  outline: none;
+  background: rgb(128 128 128 / 18%);
+  font: inherit;
+  cursor: pointer;
+}
+
+.desktop {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 32px;
+  padding: 16px;
+  background: #0c0d10;
+}
+
+.desktop-phone {
+  flex: none;
+  width: 390px;
+  height: min(844px, 100% - 16px);
+  border: 8px solid #2a2e37;
+  border-radius: 32px;
+}
+
+.desktop-controls {
+  display: flex;
+  width: 440px;
+  height: min(860px, 100%);
+  overflow: hidden;
+  border-radius: 16px;
+}

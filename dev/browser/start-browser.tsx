@@ -1,0 +1,34 @@
+import { AppRoot } from '@/app-root';
+import type { ReactNode } from 'react';
+import { TextInput } from 'react-native';
+
+
+import { ScenarioHandle } from '../controls/scenario-handle';
+import { startScenario } from '../scenario/start-scenario';
+
+import { createBrowserServices } from './browser-services';
+import { DesktopFrame } from './desktop-frame';
+import { createBrowserDocuments } from './documents';
+import './preview.css';
+
+const MIN_DESKTOP_WIDTH = 820;
+
+export async function startBrowser(): Promise<ReactNode> {
+  const isFramed = window.parent !== window;
+  if (!isFramed && window.innerWidth >= MIN_DESKTOP_WIDTH) return <DesktopFrame />;
+
+  // The bottom sheet's text input calls this on blur, and react-native-web does not define it.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+
+  const { files, printer, sharedFiles } = createBrowserDocuments();
+  const platform = await createBrowserServices({ files, printer });
+  const { services, controller } = await startScenario(platform);
+  window.preview = { controller, sharedFiles };
+
+  return (
+    <>
+      <AppRoot services={services} />
+      {!isFramed && !navigator.webdriver && <ScenarioHandle controller={controller} />}
+    </>
+  );
+}
