@@ -15,6 +15,8 @@ const USER_MESSAGES = {
   notificationFailed: 'Your phone could not schedule the reminder. Try again.',
   imageUnreadable: 'That file is not an image this phone can read. Choose a PNG or JPEG.',
   imageTooLarge: 'That image is over 50 MB. Choose a smaller one.',
+  backupTooLarge: 'A backup can be up to 100 MB. Export and delete some old jobs, then try again.',
+  exportFailed: 'Your phone could not write the file. Free up some storage space, then try again.',
 } as const;
 
 export type OperationErrorCode = keyof typeof USER_MESSAGES;

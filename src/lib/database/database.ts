@@ -15,14 +15,14 @@ export interface Database {
   business: BusinessProfile | null;
   prefs: AppPrefs;
   entitlement: Entitlement;
-  unsavedEstimate: UnsavedEstimate | null;
   logos: Collection<Logo>;
   clients: Collection<Client>;
   jobs: Collection<Job>;
   savedCosts: Collection<SavedCost>;
+  unsavedEstimates: Collection<UnsavedEstimate>;
 }
 
-export const COLLECTION_NAMES = ['logos', 'clients', 'jobs', 'savedCosts'] as const;
+const COLLECTION_NAMES = ['logos', 'clients', 'jobs', 'savedCosts', 'unsavedEstimates'] as const;
 
 export type TableName = keyof Database;
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
@@ -33,11 +33,11 @@ export const EMPTY_DATABASE: Database = {
   business: null,
   prefs: DEFAULT_APP_PREFS,
   entitlement: FREE_ENTITLEMENT,
-  unsavedEstimate: null,
   logos: {},
   clients: {},
   jobs: {},
   savedCosts: {},
+  unsavedEstimates: {},
 };
 
 export function isCollectionName(table: string): table is CollectionName {

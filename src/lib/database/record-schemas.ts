@@ -16,11 +16,11 @@ export const RECORD_SCHEMAS = {
   business: businessProfileSchema,
   prefs: appPrefsSchema,
   entitlement: entitlementSchema,
-  unsavedEstimate: unsavedEstimateSchema,
   logos: logoSchema,
   clients: clientSchema,
   jobs: jobSchema,
   savedCosts: savedCostSchema,
+  unsavedEstimates: unsavedEstimateSchema,
 } satisfies Record<TableName, z.ZodTypeAny>;
 
 export function isTableName(name: string): name is TableName {

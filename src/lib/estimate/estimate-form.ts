@@ -37,6 +37,8 @@ const estimateFormSchema = z.object({
 
 /** The autosaved form of an open editor, which the next launch offers to continue. */
 export const unsavedEstimateSchema = z.object({
+  /** Equals `form.jobId`. */
+  id: idSchema,
   form: estimateFormSchema,
   updatedAt: timestampSchema,
 });

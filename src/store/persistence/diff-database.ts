@@ -21,7 +21,7 @@ export const TABLE_WRITE_ORDER: TableName[] = [
   'savedCosts',
   'prefs',
   'entitlement',
-  'unsavedEstimate',
+  'unsavedEstimates',
 ];
 
 /** Returns null when `database` has no record at `address`. */

@@ -22,6 +22,7 @@ export async function readDatabase(storage: KeyValueStorage): Promise<ReadResult
     clients: {},
     jobs: {},
     savedCosts: {},
+    unsavedEstimates: {},
   };
   const corruptEntries: StorageEntry[] = [];
   let hasNewerVersion = false;

@@ -83,4 +83,5 @@ const FIELD_CHECKS = {
   clients: createFieldChecks(RECORD_SCHEMAS.clients),
   jobs: createFieldChecks(RECORD_SCHEMAS.jobs),
   savedCosts: createFieldChecks(RECORD_SCHEMAS.savedCosts),
+  unsavedEstimates: createFieldChecks(RECORD_SCHEMAS.unsavedEstimates),
 };
