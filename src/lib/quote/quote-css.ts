@@ -28,16 +28,15 @@ body {
 [dir='auto'] { white-space: pre-wrap; }
 /* A right-to-left name stays aligned with its label. Paragraphs follow their own direction. */
 h1, header p, .details p, td { text-align: left; }
-.paragraphs { unicode-bidi: plaintext; orphans: 2; widows: 2; }
 .label, th { color: var(--secondary-text); font-size: 12px; font-weight: 600; }
 
-header { display: flex; gap: 32px; padding: 8px 0 28px; border-bottom: 2px solid var(--text); }
+header { display: flex; align-items: flex-start; gap: 24px; padding: 8px 0 28px; border-bottom: 2px solid var(--text); }
 h1, .document-type { font-size: 28px; font-weight: 700; letter-spacing: -0.02em; line-height: 1.2; }
 h1 { margin-bottom: 8px; }
 h1.long { font-size: 20px; }
 .business { flex: 1; min-width: 0; }
 .business p { color: var(--secondary-text); }
-.logo { display: block; max-width: 220px; max-height: 72px; margin-bottom: 16px; }
+.logo { flex: none; max-width: 160px; max-height: 96px; }
 .reference p { text-align: right; white-space: nowrap; }
 .document-type { margin-bottom: 7px; color: var(--accent); }
 .quote-ref, .client-name { font-size: 16px; font-weight: 600; line-height: 1.35; }
@@ -52,7 +51,7 @@ h2, h3 { break-after: avoid; }
 
 table { width: 100%; border-collapse: separate; border-spacing: 0; }
 tr { break-inside: avoid; }
-td { vertical-align: baseline; }
+td { vertical-align: top; }
 th { text-align: left; }
 .lines { margin-top: 24px; }
 .lines thead { display: table-header-group; break-after: avoid; }
@@ -61,25 +60,30 @@ th { text-align: left; }
 .lines.itemized td { padding-block: 8px; font-size: 14px; }
 .lines .quantity, .lines .amount { width: 1%; padding-left: 28px; }
 .quantity, .amount { font-variant-numeric: tabular-nums; text-align: right; white-space: nowrap; }
-td.quantity { color: var(--secondary-text); }
-td.amount { font-weight: 600; }
+td.quantity span { display: block; width: max-content; max-width: 150px; margin-left: auto; color: var(--secondary-text); }
+td.amount, dd { font-weight: 600; }
 
-.totals { display: flex; justify-content: flex-end; padding-top: 8px; break-before: avoid; break-inside: avoid; }
-.totals table { width: auto; min-width: 45%; }
-.totals td { padding: 5px 14px; font-size: 15px; }
-.totals .total td {
-  padding-block: 11px;
-  /* Transparent borders separate the band from its neighbours, since a row has no margin. */
-  border-block: 8px solid transparent;
-  background: var(--accent-surface) padding-box;
-  font-size: 20px;
-  font-weight: 700;
+.totals {
+  width: fit-content;
+  min-width: 45%;
+  margin-left: auto;
+  padding-top: 10px;
+  font-size: 15px;
+  break-before: avoid;
+  break-inside: avoid;
 }
-.total td:first-child { border-radius: 10px 0 0 10px / 18px 0 0 18px; }
-.total td:last-child { border-radius: 0 10px 10px 0 / 0 18px 18px 0; }
+.totals div { display: flex; justify-content: space-between; gap: 28px; padding: 5px 14px; }
+.totals .total {
+  margin: 8px 0;
+  padding-block: 11px;
+  border-radius: 10px;
+  background: var(--accent-surface);
+  font-size: 20px;
+}
+.total dt, .total dd { font-weight: 700; }
 
 .terms { margin-top: 22px; }
-.acceptance { display: flex; gap: 28px; padding-top: 60px; break-before: avoid; break-inside: avoid; }
+.acceptance { display: flex; gap: 28px; padding-top: 56px; break-before: avoid; break-inside: avoid; }
 .acceptance p { flex: 1; padding-top: 7px; border-top: 1px solid var(--secondary-text); }
 .acceptance p:first-child { flex: 2; }
 `;

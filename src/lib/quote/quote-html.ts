@@ -30,18 +30,32 @@ function renderText(tagName: string, text: string, className = ''): string {
   return `<${tagName}${classAttribute} dir="auto">${escapeHtml(text)}</${tagName}>`;
 }
 
+/** Each line takes its own direction, or a phone number under an Arabic address would reverse. */
+function renderParagraphs(text: string): string {
+  if (text === '') return '';
+  return text
+    .split('\n')
+    .map((line) => (line === '' ? '<br>' : renderText('p', line)))
+    .join('');
+}
+
 function renderHeading(tagName: 'h1' | 'h2', text: string): string {
   return renderText(tagName, text, clsx({ long: text.length > LONG_HEADING_LENGTH }));
 }
 
-function renderAmountCell(amount: number, currency: string, locale: DeviceLocale): string {
-  return `<td class="amount">${escapeHtml(formatMoney(amount, currency, locale))}</td>`;
+function renderAmount(
+  tagName: 'td' | 'dd',
+  amount: number,
+  currency: string,
+  locale: DeviceLocale,
+): string {
+  return `<${tagName} class="amount">${escapeHtml(formatMoney(amount, currency, locale))}</${tagName}>`;
 }
 
 function renderHeader(quote: QuoteDocument, logoDataUri: string | null): string {
   return `<header>
+  ${logoDataUri === null ? '' : `<img class="logo" alt="" src="${escapeHtml(logoDataUri)}">`}
   <div class="business">
-    ${logoDataUri === null ? '' : `<img class="logo" alt="" src="${escapeHtml(logoDataUri)}">`}
     ${renderHeading('h1', quote.businessName)}
     ${quote.businessContactLines.map((line) => renderText('p', line)).join('')}
   </div>
@@ -58,7 +72,7 @@ function renderDetails(quote: QuoteDocument, locale: DeviceLocale): string {
   <div class="client">
     <p class="label">Prepared for</p>
     ${renderText('p', quote.clientName, 'client-name')}
-    ${renderText('p', quote.clientContact)}
+    ${renderParagraphs(quote.clientContact)}
   </div>
   <div class="date"><p class="label">Date</p><p>${formatLongDate(quote.issuedOn, locale)}</p></div>
   <div class="date"><p class="label">Valid until</p><p>${formatLongDate(quote.validUntil, locale)}</p></div>
@@ -67,7 +81,7 @@ function renderDetails(quote: QuoteDocument, locale: DeviceLocale): string {
 
 function renderQuantityCell({ quantity, unit }: QuoteLine, locale: DeviceLocale): string {
   const text = quantity === null ? '' : `${formatQuantity(quantity, locale)} ${unit}`.trim();
-  return `<td class="quantity">${escapeHtml(text)}</td>`;
+  return `<td class="quantity">${renderText('span', text)}</td>`;
 }
 
 function renderLines({ lines, currency }: QuoteDocument, locale: DeviceLocale): string {
@@ -76,7 +90,7 @@ function renderLines({ lines, currency }: QuoteDocument, locale: DeviceLocale): 
     (line) => `<tr>
     <td dir="auto">${escapeHtml(line.description)}</td>
     ${isItemized ? renderQuantityCell(line, locale) : ''}
-    ${renderAmountCell(line.amount, currency, locale)}
+    ${renderAmount('td', line.amount, currency, locale)}
   </tr>`,
   );
   return `<table class="${clsx('lines', { itemized: isItemized })}">
@@ -91,8 +105,8 @@ function renderLines({ lines, currency }: QuoteDocument, locale: DeviceLocale): 
 
 function renderTotals(quote: QuoteDocument, locale: DeviceLocale): string {
   function renderRow(labelHtml: string, amount: number, isTotal = false): string {
-    const amountCell = renderAmountCell(amount, quote.currency, locale);
-    return `<tr class="${clsx({ total: isTotal })}"><td>${labelHtml}</td>${amountCell}</tr>`;
+    const amountHtml = renderAmount('dd', amount, quote.currency, locale);
+    return `<div class="${clsx({ total: isTotal })}"><dt>${labelHtml}</dt>${amountHtml}</div>`;
   }
 
   const rows = [renderRow('Subtotal', quote.subtotal)];
@@ -109,12 +123,12 @@ function renderTotals(quote: QuoteDocument, locale: DeviceLocale): string {
       renderRow('Balance', balance),
     );
   }
-  return `<section class="totals"><table>${rows.join('')}</table></section>`;
+  return `<dl class="totals">${rows.join('')}</dl>`;
 }
 
 function renderTerms(terms: string): string {
   if (terms === '') return '';
-  return `<section class="terms"><h3 class="label">Terms</h3>${renderText('p', terms, 'paragraphs')}</section>`;
+  return `<section class="terms"><h3 class="label">Terms</h3>${renderParagraphs(terms)}</section>`;
 }
 
 /** Renders the self-contained HTML document that is both the preview and the source of the PDF. */
@@ -136,7 +150,7 @@ export function renderQuoteHtml(
 ${renderHeader(quote, logoDataUri)}
 ${renderDetails(quote, locale)}
 ${renderHeading('h2', quote.title)}
-${renderText('p', quote.scope, 'paragraphs')}
+${renderParagraphs(quote.scope)}
 ${renderLines(quote, locale)}
 ${renderTotals(quote, locale)}
 ${renderTerms(quote.terms)}
