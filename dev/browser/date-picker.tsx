@@ -3,7 +3,6 @@ import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useEffect, useRef, type ChangeEvent, type ReactNode } from 'react';
 
-
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 export function BrowserDatePicker({
@@ -11,6 +10,7 @@ export function BrowserDatePicker({
   value,
   minimumDate,
   label,
+  valueText,
   appearance,
   onChange,
 }: DatePickerProps): ReactNode {
@@ -31,12 +31,7 @@ export function BrowserDatePicker({
   }
 
   return (
-    <input
-      ref={inputRef}
-      type={mode}
-      aria-label={label}
-      min={mode === 'date' ? lightFormat(minimumDate ?? 0, INPUT_FORMATS.date) : undefined}
-      onChange={handleChange}
+    <div
       className="date-picker"
       style={{
         color: appearance.textColor,
@@ -45,6 +40,15 @@ export function BrowserDatePicker({
         borderColor: appearance.accentColor,
         fontFamily: appearance.fontFamily,
       }}
-    />
+    >
+      <input
+        ref={inputRef}
+        type={mode}
+        aria-label={label}
+        min={mode === 'date' ? lightFormat(minimumDate ?? 0, INPUT_FORMATS.date) : undefined}
+        onChange={handleChange}
+      />
+      <span aria-hidden>{valueText}</span>
+    </div>
   );
 }

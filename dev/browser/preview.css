@@ -10,13 +10,34 @@ textarea {
 }
 
 .date-picker {
+  display: grid;
+  align-items: center;
   box-sizing: border-box;
-  width: 100%;
   min-height: 48px;
   padding: 0 14px;
   border: 1px solid;
   border-radius: 12px;
   font-size: 16px;
+}
+
+.date-picker > * {
+  grid-area: 1 / 1;
+  min-width: 0;
+  padding: 0;
+  border: 0;
+  background: none;
+  color: inherit;
+  font: inherit;
+}
+
+.date-picker span {
+  pointer-events: none;
+}
+
+/* The input uses the browser's own date format, so the app's text replaces it until it has focus. */
+.date-picker:not(:focus-within) input::-webkit-datetime-edit,
+.date-picker:focus-within span {
+  opacity: 0;
 }
 
 .html-view {

@@ -22,7 +22,7 @@ export function generateJob(
   identity: { id: string; client: SampleClient; createdDaysAgo: number },
 ): SampleJob {
   const template = random.pickItem(JOB_TEMPLATES);
-  const estimate = [...template.costs, ...COMMON_COSTS.filter(() => random.getBoolean(0.7))].map(
+  const estimate = [...template.costs, ...COMMON_COSTS.filter(() => random.getBoolean(0.65))].map(
     (cost) => varyEstimate(random, cost),
   );
   const outcome = pickOutcome(random, identity.createdDaysAgo);

@@ -106,6 +106,7 @@ export const JOB_TEMPLATES: JobTemplate[] = [
 /** Costs that any job can have. */
 export const COMMON_COSTS: SampleCost[] = [
   ['material', 'Fittings and sundries', 1, '', 22],
+  ['material', 'Dust sheets', 2, '', 3.5],
   ['overhead', 'Van and insurance', 1, '', 45],
   ['overhead', 'Tool wear', 1, '', 12],
   ['other', 'Parking', 2, 'days', 7.5],
