@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { CHROMIUM_LAUNCH_OPTIONS } from './tests/e2e/support/chromium';
+import { findChromiumPath } from './scripts/find-chromium';
 
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8199);
 const STATIC_PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
@@ -26,7 +26,10 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: process.env.PREVIEW_URL ?? STATIC_PREVIEW_URL,
-    launchOptions: CHROMIUM_LAUNCH_OPTIONS,
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      args: ['--disable-gpu', '--disable-quic'],
+    },
     viewport: PHONE_VIEWPORT,
     locale: 'en-GB',
     timezoneId: 'Europe/London',

@@ -1,8 +1,10 @@
 /** Renders every PNG in assets/ from assets/logo.svg and the glyphs below. */
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
+
+import { findChromiumPath } from './find-chromium';
 
 const ASSET_DIRECTORY = path.join(__dirname, '..', 'assets');
 const LOGO_SVG = readFileSync(path.join(ASSET_DIRECTORY, 'logo.svg'), 'utf8');
@@ -105,18 +107,6 @@ function buildIconHtml({ svg, scale, css = '' }: IconSpecification): string {
     </style>
     ${FILTER_DEFINITIONS}
     <main>${svg}</main>`;
-}
-
-function findChromiumPath(): string {
-  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  const executablePath = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .map((directory) => path.join(directory, 'chromium'))
-    .find((candidatePath) => existsSync(candidatePath));
-  if (executablePath === undefined) {
-    throw new Error('No "chromium" executable is on PATH, and CHROMIUM_PATH is not set');
-  }
-  return executablePath;
 }
 
 async function generateIcons(): Promise<void> {

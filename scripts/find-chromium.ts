@@ -3,7 +3,8 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-function findChromium(): string {
+/** Uses the installed browser, so that Playwright never downloads one. */
+export function findChromiumPath(): string {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
 
   const directories = (process.env.PATH ?? '').split(path.delimiter);
@@ -15,8 +16,3 @@ function findChromium(): string {
   }
   return executablePath;
 }
-
-export const CHROMIUM_LAUNCH_OPTIONS = {
-  executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic'],
-};
