@@ -1,4 +1,3 @@
-
 import { createDeviceServices } from '@/adapters/device-services';
 import { AppRoot } from '@/app-root';
 import type { ReactNode } from 'react';

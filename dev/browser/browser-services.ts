@@ -1,4 +1,3 @@
-
 import { systemClock } from '@/adapters/clock';
 import { consoleLogger } from '@/adapters/logger';
 import type { Application } from '@/services/application';

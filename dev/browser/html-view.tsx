@@ -2,7 +2,6 @@ import type { HtmlViewProps } from '@/services/native-views';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 
-
 const VIEWPORT_WIDTH_PATTERN = /<meta name="viewport" content="[^"]*width=(\d+)/;
 
 /** An iframe ignores the viewport meta tag, so this scales the document as a web view would. */

@@ -2,7 +2,6 @@ import { AppRoot } from '@/app-root';
 import type { ReactNode } from 'react';
 import { TextInput } from 'react-native';
 
-
 import { ScenarioHandle } from '../controls/scenario-handle';
 import { startScenario } from '../scenario/start-scenario';
 

@@ -2,7 +2,6 @@ import type { ScheduledNotification } from '@/services/notifications';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
-
 import type { ScenarioController } from '../scenario/start-scenario';
 
 import { ControlButton } from './control-button';

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-
 import { createAnalytics } from './analytics';
 import { createApplication } from './application';
 import { unavailableBilling } from './billing';

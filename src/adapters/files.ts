@@ -6,7 +6,6 @@ import type { ExportCache } from './export-cache';
 
 import type { ExportFileType, FileService } from '@/services/files';
 
-
 const SHARING_OPTIONS: Record<ExportFileType, SharingOptions> = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },

@@ -7,7 +7,6 @@ import { PAGE_MARGIN_POINTS, PAPER_DIMENSIONS } from '@/lib/quote/paper';
 import type { PaperSize } from '@/lib/quote/quote-document';
 import type { Printer } from '@/services/printer';
 
-
 export const PDF_TIMEOUT_MS = 30_000;
 
 /** The code with which iOS rejects when the user closes the print dialog. */
