@@ -24,4 +24,5 @@ export const MAX_QUOTE_VALIDITY_DAYS = 3_650;
 export const MAX_QUOTE_NUMBER = 999_999_999;
 
 export const MAX_LOGO_BYTES = 200_000;
+export const MAX_LOGO_SOURCE_BYTES = 50_000_000;
 export const MAX_BACKUP_BYTES = 100_000_000;

@@ -1,3 +1,4 @@
+import { MAX_DESCRIPTION_LENGTH, MAX_LONG_TEXT_LENGTH, MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../limits';
 import { formatLimit } from '../numbers/format-number';
 
 import type { FieldResult } from './field-result';
@@ -15,4 +16,12 @@ export function parseTextField(text: string, rule: TextRule): FieldResult<string
   if (value.length > rule.maxLength)
     return { error: `Use ${formatLimit(rule.maxLength)} characters or fewer` };
   return { value };
+}
+
+export const LONG_TEXT_RULE: TextRule = { maxLength: MAX_LONG_TEXT_LENGTH };
+export const DESCRIPTION_RULE: TextRule = { maxLength: MAX_DESCRIPTION_LENGTH };
+export const UNIT_RULE: TextRule = { maxLength: MAX_UNIT_LENGTH };
+
+export function createNameRule(requiredMessage: string): TextRule {
+  return { maxLength: MAX_NAME_LENGTH, requiredMessage };
 }

@@ -24,3 +24,14 @@ export const costLineSchema = z.object({
 
 export type CostLine = z.infer<typeof costLineSchema>;
 export type CostPhase = CostLine['phase'];
+
+export function filterByPhase(costLines: CostLine[], phase: CostPhase): CostLine[] {
+  return costLines.filter((line) => line.phase === phase);
+}
+
+/** Replaces the line that has the `id` of `line`, or appends `line`. */
+export function upsertCostLine(costLines: CostLine[], line: CostLine): CostLine[] {
+  return costLines.some(({ id }) => id === line.id)
+    ? costLines.map((existingLine) => (existingLine.id === line.id ? line : existingLine))
+    : [...costLines, line];
+}

@@ -2,6 +2,7 @@ import { ZodArray, ZodNumber, type ZodObject, ZodString, type ZodTypeAny } from 
 
 import type { RecordAddress } from './storage-keys';
 
+import { countUtf8Bytes } from '@/lib/count-utf8-bytes';
 import type { TableName } from '@/lib/database/database';
 import { migrateRecord, SCHEMA_VERSION } from '@/lib/database/migrations';
 import { RECORD_SCHEMAS } from '@/lib/database/record-schemas';
@@ -16,13 +17,13 @@ const MAX_VALUE_BYTES = 1_900_000;
 const MIN_VALUE_LENGTH = 1_025;
 
 export type DecodedRecord =
-  { status: 'valid'; record: unknown } | { status: 'corrupt' } | { status: 'newerVersion' };
+  { status: 'valid'; table: TableName; record: unknown } | { status: 'corrupt' } | { status: 'newerVersion' };
 
 /** Throws when `record` violates the schema of `table` or could not be read back. */
 export function encodeRecord(table: TableName, record: unknown): string {
   RECORD_SCHEMAS[table].parse(record);
   const value = JSON.stringify({ schemaVersion: SCHEMA_VERSION, record });
-  const byteCount = new TextEncoder().encode(value).length;
+  const byteCount = countUtf8Bytes(value);
   if (byteCount > MAX_VALUE_BYTES) {
     throw new OperationError(
       'recordTooLarge',
@@ -40,7 +41,7 @@ export function decodeRecord(address: RecordAddress | null, value: string): Deco
     if (schemaVersion > SCHEMA_VERSION) return { status: 'newerVersion' };
     if (address === null) return { status: 'corrupt' };
     const record = migrateRecord(address.table, envelope.record, schemaVersion);
-    return isWellFormed(address, record) ? { status: 'valid', record } : { status: 'corrupt' };
+    return isWellFormed(address, record) ? { status: 'valid', table: address.table, record } : { status: 'corrupt' };
   } catch {
     return { status: 'corrupt' };
   }

@@ -1,0 +1,53 @@
+import { filterByPhase, upsertCostLine, type CostKind, type CostLine } from '@/lib/jobs/cost-line';
+import { canRecordActuals } from '@/lib/jobs/job-status';
+import { OperationError } from '@/lib/operation-error';
+
+import { trackEvent } from '../analytics/track-event';
+import type { AppThunk } from '../store-types';
+
+import { requireCostLineLimit, requireJob } from './job-guards';
+import { updateJob } from './job-thunks';
+
+function updateActuals(
+  jobId: string,
+  updateLines: (actualLines: CostLine[], estimateLines: CostLine[]) => CostLine[],
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    await dispatch(
+      updateJob(jobId, (job) => {
+        if (!canRecordActuals(job)) {
+          throw new OperationError('actualsUnavailable', `status ${job.status}`);
+        }
+        const estimateLines = filterByPhase(job.costLines, 'estimate');
+        const actualLines = updateLines(filterByPhase(job.costLines, 'actual'), estimateLines);
+        requireCostLineLimit(actualLines);
+        return { costLines: [...estimateLines, ...actualLines] };
+      }),
+    );
+    const { costLines } = requireJob(getState(), jobId);
+    const costLineCount = filterByPhase(costLines, 'actual').length;
+    dispatch(trackEvent('actualsRecorded', { costLineCount }));
+  };
+}
+
+export function saveActualLine(jobId: string, line: CostLine): AppThunk<Promise<void>> {
+  return updateActuals(jobId, (actualLines) => upsertCostLine(actualLines, { ...line, phase: 'actual' }));
+}
+
+export function removeActualLine(jobId: string, lineId: string): AppThunk<Promise<void>> {
+  return updateActuals(jobId, (actualLines) => actualLines.filter(({ id }) => id !== lineId));
+}
+
+/** Records the estimate as the actual cost of each of `kinds` that has no actual line yet. */
+export function copyEstimateToActuals(jobId: string, kinds: CostKind[]): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { createId }) =>
+    dispatch(
+      updateActuals(jobId, (actualLines, estimateLines) => {
+        const unrecordedKinds = kinds.filter((kind) => actualLines.every((line) => line.kind !== kind));
+        const copiedLines = estimateLines
+          .filter((line) => unrecordedKinds.includes(line.kind))
+          .map((line): CostLine => ({ ...line, id: createId(), phase: 'actual', isContingency: false }));
+        return [...actualLines, ...copiedLines];
+      }),
+    );
+}

@@ -1,0 +1,50 @@
+import { getPaperSize } from '@/lib/business/region-defaults';
+import type { QuoteDocument, QuoteLayout } from '@/lib/quote/quote-document';
+import { buildQuoteFileName } from '@/lib/quote/quote-file-name';
+import { recordSentQuote } from '@/lib/quote/quote-revisions';
+
+import { trackEvent } from '../analytics/track-event';
+import { commitChanges } from '../database/database-thunks';
+import { requireEditableJob, requireJob } from '../jobs/job-guards';
+import { selectPrefs } from '../prefs/prefs-selectors';
+import type { AppThunk } from '../store-types';
+
+import { selectQuoteHtml } from './quote-selectors';
+
+/** The layout also becomes the default for the next job. */
+export function setQuoteLayout(jobId: string, quoteLayout: QuoteLayout): AppThunk<Promise<void>> {
+  return commitChanges((state, now) => ({
+    prefs: { ...selectPrefs(state), defaultQuoteLayout: quoteLayout, updatedAt: now },
+    upserts: { jobs: [{ ...requireEditableJob(state, jobId), quoteLayout, updatedAt: now }] },
+  }));
+}
+
+/**
+ * Stores `quote` if it is a new revision of a sent job. It runs before the quote leaves the app,
+ * which the system may kill in the background, and it is allowed on a locked job.
+ */
+function recordNewRevision(jobId: string, quote: QuoteDocument): AppThunk<Promise<void>> {
+  return commitChanges((state, now) => {
+    const job = requireJob(state, jobId);
+    if (job.status === 'draft' || quote.revision <= job.quoteRevisions.length) return {};
+    return { upserts: { jobs: [{ ...recordSentQuote(job, quote, now), updatedAt: now }] } };
+  });
+}
+
+/** Never changes the status, because the share sheet does not report a cancellation. */
+export function shareQuote(jobId: string, quote: QuoteDocument): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { printer, files, locale }) => {
+    const html = selectQuoteHtml(getState(), quote, locale);
+    const uri = await printer.createPdf(html, getPaperSize(locale), buildQuoteFileName(quote));
+    await dispatch(recordNewRevision(jobId, quote));
+    dispatch(trackEvent('quoteShared', { layout: requireJob(getState(), jobId).quoteLayout }));
+    await files.shareFile(uri, 'pdf');
+  };
+}
+
+export function printQuote(jobId: string, quote: QuoteDocument): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { printer, locale }) => {
+    await dispatch(recordNewRevision(jobId, quote));
+    await printer.printHtml(selectQuoteHtml(getState(), quote, locale), getPaperSize(locale));
+  };
+}
