@@ -9,11 +9,11 @@ import type { ExportFileType, FileService } from '@/services/files';
 const SHARING_OPTIONS: Record<ExportFileType, SharingOptions> = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
-  backup: { mimeType: 'application/json', UTI: 'public.json' },
+  backup: { mimeType: 'application/octet-stream', UTI: 'public.data' },
 };
 
 const PICKER_MIME_TYPES = {
-  // Mail and storage providers relabel JSON files, and a filter would then hide the backup.
+  // Mail and storage providers relabel unfamiliar files, and a filter would then hide the backup.
   backup: ['*/*'],
   image: ['image/*'],
 };

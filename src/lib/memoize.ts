@@ -11,3 +11,18 @@ export function memoizeByKey<Args extends unknown[], Result>(
     return result;
   };
 }
+
+/** Caches the result of `compute` for as long as its immutable argument is reachable. */
+export function memoizeByObject<Key extends object, Result>(
+  compute: (key: Key) => Result,
+): (key: Key) => Result {
+  const cache = new WeakMap<Key, Result>();
+  return (key) => {
+    let result = cache.get(key);
+    if (result === undefined) {
+      result = compute(key);
+      cache.set(key, result);
+    }
+    return result;
+  };
+}

@@ -17,7 +17,8 @@ const USER_MESSAGES = {
   imageTooLarge: 'That image is over 50 MB. Choose a smaller one.',
   backupTooLarge: 'A backup can be up to 100 MB. Export and delete some old jobs, then try again.',
   exportFailed: 'Your phone could not write the file. Free up some storage space, then try again.',
-  fileUnreadable: 'That file could not be read. Choose a Quotewright backup that is saved on this phone.',
+  fileUnreadable:
+    'That file could not be read. Choose a Quotewright backup that is saved on this phone.',
 } as const;
 
 export type OperationErrorCode = keyof typeof USER_MESSAGES;

@@ -1,7 +1,2 @@
-import type { ReactElement } from 'react';
-
-import { TabScreen } from '@/components/ui/tab-screen';
-
-export default function JobsRoute(): ReactElement {
-  return <TabScreen title="Jobs">{null}</TabScreen>;
-}
+export { JobsScreen as default } from '@/components/jobs/jobs-screen';
+export { ScreenError as ErrorBoundary } from '@/components/shell/screen-error';

@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Divider } from './divider';
+import { GroupedListRow } from './grouped-list-row';
 
-import { RADII, SPACING, useTheme } from '@/theme';
+import { SPACING } from '@/theme';
 
 interface GroupedListProps<Item> {
   items: Item[];
@@ -20,26 +21,22 @@ export function GroupedList<Item extends { id: string }>({
   header,
   emptyState,
 }: GroupedListProps<Item>): ReactElement {
-  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   return (
     <FlashList
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
-        <View
-          style={[
-            { backgroundColor: colors.surface },
-            index === 0 && styles.firstRow,
-            index === items.length - 1 && styles.lastRow,
-          ]}
-        >
-          {index > 0 && <Divider />}
+        <GroupedListRow index={index} rowCount={items.length}>
           {renderRow(item)}
-        </View>
+        </GroupedListRow>
       )}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={emptyState}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{
+        paddingHorizontal: SPACING.screen,
+        paddingBottom: insets.bottom + SPACING.screen,
+      }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // By default the list scrolls to keep a visible row in position when a filter changes.
@@ -49,8 +46,5 @@ export function GroupedList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.screen, paddingBottom: 40 },
   header: { gap: 12, paddingBottom: 12 },
-  firstRow: { borderTopLeftRadius: RADII.group, borderTopRightRadius: RADII.group },
-  lastRow: { borderBottomLeftRadius: RADII.group, borderBottomRightRadius: RADII.group },
 });

@@ -12,11 +12,18 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  isDisabled,
+}: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.button}>
       <Icon icon={icon} color={color} size={22} />
     </Touchable>
   );

@@ -2,7 +2,7 @@ import type { JobStatus } from '../jobs/job';
 import type { QuoteLayout } from '../quote/quote-document';
 
 /** Route patterns, which contain no id and no query string. */
-export const SCREEN_NAMES = [
+const SCREEN_NAMES = [
   '/',
   '/clients',
   '/clients/[id]',
@@ -41,3 +41,9 @@ export interface AnalyticsEvents {
 }
 
 export type AnalyticsEventName = keyof AnalyticsEvents;
+
+/** Returns undefined unless the router's `segments` form a known route pattern. */
+export function findScreenName(segments: string[]): ScreenName | undefined {
+  const pattern = `/${segments.filter((segment) => !segment.startsWith('(')).join('/')}`;
+  return SCREEN_NAMES.find((name) => name === pattern);
+}

@@ -1,5 +1,5 @@
-import { combineFields, type FormResult } from '../forms/form-result';
 import type { FieldResult } from '../forms/field-result';
+import { combineFields, type FormResult } from '../forms/form-result';
 import {
   LABOUR_RATE_RULE,
   MARGIN_RULE,
@@ -8,7 +8,12 @@ import {
   TAX_RATE_RULE,
   VALIDITY_DAYS_RULE,
 } from '../forms/number-fields';
-import { createNameRule, DESCRIPTION_RULE, LONG_TEXT_RULE, parseTextField } from '../forms/text-fields';
+import {
+  createNameRule,
+  DESCRIPTION_RULE,
+  LONG_TEXT_RULE,
+  parseTextField,
+} from '../forms/text-fields';
 import type { DecimalSeparator, DeviceLocale } from '../locale/device-locale';
 import { getMinorUnitDigits } from '../money/currencies';
 import { formatDecimalInput } from '../numbers/format-number';

@@ -18,7 +18,9 @@ export function resolveClient(
   const { name, contact } = entry;
   const chosenClient = entry.id === null ? undefined : findRecord(clients, entry.id);
   if (chosenClient) {
-    return chosenClient.contact === contact ? chosenClient : { ...chosenClient, contact, updatedAt: now };
+    return chosenClient.contact === contact
+      ? chosenClient
+      : { ...chosenClient, contact, updatedAt: now };
   }
 
   const normalizedName = normalizeSearchText(name);

@@ -17,7 +17,11 @@ export function applyChanges(database: Database, changes: DatabaseChanges): Data
     clients: updateCollection(database.clients, upserts?.clients, deletedIds?.clients),
     jobs: updateCollection(database.jobs, upserts?.jobs, deletedIds?.jobs),
     savedCosts: updateCollection(database.savedCosts, upserts?.savedCosts, deletedIds?.savedCosts),
- unsavedEstimates: updateCollection(database.unsavedEstimates, upserts?.unsavedEstimates, deletedIds?.unsavedEstimates),
+    unsavedEstimates: updateCollection(
+      database.unsavedEstimates,
+      upserts?.unsavedEstimates,
+      deletedIds?.unsavedEstimates,
+    ),
   });
 }
 

@@ -9,23 +9,22 @@ import type { ClientEntry, EstimateForm } from './estimate-form';
 import type { FormPricing } from './price-form';
 
 /** A valid estimate: the job fields that the editor sets. */
-export interface EstimateValues
-  extends Pick<
-    Job,
-    | 'id'
-    | 'title'
-    | 'deadline'
-    | 'scope'
-    | 'terms'
-    | 'costLines'
-    | 'currency'
-    | 'targetMarginPct'
-    | 'chosenPrice'
-    | 'isPriceFixed'
-    | 'taxLabel'
-    | 'taxRatePct'
-    | 'depositPct'
-  > {
+export interface EstimateValues extends Pick<
+  Job,
+  | 'id'
+  | 'title'
+  | 'deadline'
+  | 'scope'
+  | 'terms'
+  | 'costLines'
+  | 'currency'
+  | 'targetMarginPct'
+  | 'chosenPrice'
+  | 'isPriceFixed'
+  | 'taxLabel'
+  | 'taxRatePct'
+  | 'depositPct'
+> {
   client: ClientEntry;
 }
 

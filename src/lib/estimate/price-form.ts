@@ -14,8 +14,10 @@ import { calculateEstimate, calculatePriceForTotal, type Estimate } from '../pri
 
 import type { EstimateForm } from './estimate-form';
 
-interface PriceForm
-  extends Pick<EstimateForm, 'currency' | 'marginText' | 'priceEntry' | 'taxRateText'> {
+interface PriceForm extends Pick<
+  EstimateForm,
+  'currency' | 'marginText' | 'priceEntry' | 'taxRateText'
+> {
   costLines: readonly PricedLine[];
 }
 
@@ -64,7 +66,13 @@ export function parsePriceForm(form: PriceForm, separator: DecimalSeparator): Pr
   const { margin: targetMarginPct, taxRate: taxRatePct, clientTotal: typedTotal } = values;
   const customPrice =
     typedTotal === null ? values.price : calculatePriceForTotal(typedTotal, taxRatePct, currency);
-  const estimate = calculateEstimate({ costLines, targetMarginPct, customPrice, taxRatePct, currency });
+  const estimate = calculateEstimate({
+    costLines,
+    targetMarginPct,
+    customPrice,
+    taxRatePct,
+    currency,
+  });
   if (estimate.clientTotal > MAX_CLIENT_TOTAL) {
     const limit = formatLimit(MAX_CLIENT_TOTAL, separator);
     return { pricing: null, errors: { clientTotal: `Client total must be ${limit} or less` } };

@@ -1,4 +1,9 @@
-import { MAX_DESCRIPTION_LENGTH, MAX_LONG_TEXT_LENGTH, MAX_NAME_LENGTH, MAX_UNIT_LENGTH } from '../limits';
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_LONG_TEXT_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_UNIT_LENGTH,
+} from '../limits';
 import { formatLimit } from '../numbers/format-number';
 
 import type { FieldResult } from './field-result';

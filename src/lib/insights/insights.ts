@@ -16,7 +16,7 @@ const TOP_OVERRUN_COUNT = 5;
 
 export type InsightsPeriod = 'allTime' | 'twelveMonths' | 'thisMonth';
 
-interface MonthTotals {
+export interface MonthTotals {
   month: CalendarMonth;
   revenue: number;
   actualProfit: number;

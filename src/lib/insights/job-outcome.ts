@@ -2,6 +2,7 @@ import { toCalendarDate } from '../dates/calendar-date';
 import { getCalendarMonth, type CalendarMonth } from '../dates/calendar-month';
 import type { Timestamp } from '../field-schemas';
 import type { Job } from '../jobs/job';
+import { memoizeByObject } from '../memoize';
 import { calculateActuals, type Actuals } from '../pricing/actuals';
 
 export interface JobOutcome {
@@ -11,9 +12,6 @@ export interface JobOutcome {
   decision: { isWon: boolean; month: CalendarMonth } | null;
   actuals: Actuals;
 }
-
-/** Jobs are immutable, so an edit produces a new key and the old entry is collected. */
-const outcomesByJob = new WeakMap<Job, JobOutcome>();
 
 /** Returns the time of the latest move to completed, or null unless `job` is completed. */
 export function getCompletedAt(job: Job): Timestamp | null {
@@ -47,12 +45,4 @@ function calculateJobOutcome(job: Job): JobOutcome {
   };
 }
 
-/** Memoised per `job` object. */
-export function getJobOutcome(job: Job): JobOutcome {
-  let outcome = outcomesByJob.get(job);
-  if (outcome === undefined) {
-    outcome = calculateJobOutcome(job);
-    outcomesByJob.set(job, outcome);
-  }
-  return outcome;
-}
+export const getJobOutcome = memoizeByObject(calculateJobOutcome);

@@ -12,7 +12,10 @@ import { formatDecimalInput } from '../numbers/format-number';
 
 import { LABOUR_UNITS, type CostKind, type CostLine } from './cost-line';
 
-export type CostLineValues = Pick<CostLine, 'kind' | 'description' | 'quantity' | 'unit' | 'unitCost'>;
+export type CostLineValues = Pick<
+  CostLine,
+  'kind' | 'description' | 'quantity' | 'unit' | 'unitCost'
+>;
 
 export interface CostLineForm extends Record<keyof CostLineValues, string> {
   kind: CostKind;

@@ -27,7 +27,8 @@ export function getPreviousStatus(status: JobStatus): JobStatus | undefined {
 
 /** A job moves one step at a time, and a declined job must be reopened first. */
 export function canChangeStatus(job: Job, status: JobStatus): boolean {
-  const isAdjacent = status === getNextStatus(job.status) || status === getPreviousStatus(job.status);
+  const isAdjacent =
+    status === getNextStatus(job.status) || status === getPreviousStatus(job.status);
   return isAdjacent && job.declinedAt === null;
 }
 
@@ -38,4 +39,17 @@ export function canRecordActuals({ status }: Job): boolean {
 export function isInPipeline(job: Job): boolean {
   const stage = getJobStage(job);
   return stage === 'sent' || stage === 'accepted';
+}
+
+/** Each group keeps the order of `jobs`. */
+export function groupJobsByStage(jobs: readonly Job[]): Record<JobStage, Job[]> {
+  const groups: Record<JobStage, Job[]> = {
+    draft: [],
+    sent: [],
+    accepted: [],
+    completed: [],
+    declined: [],
+  };
+  for (const job of jobs) groups[getJobStage(job)].push(job);
+  return groups;
 }

@@ -12,16 +12,18 @@ import { MAX_NAME_LENGTH } from '../limits';
 /** The router gives an array for a parameter that a link repeats. */
 export type LinkParam = string | string[] | undefined;
 
-export interface PriceLinkValues {
+interface PriceLinkValues {
   cost: number | undefined;
   margin: number | undefined;
   tax: number | undefined;
 }
 
+export type PriceParams = Partial<Record<keyof PriceLinkValues, LinkParam>>;
+
 export function parseQueryParam(param: LinkParam): FieldResult<string> {
   const query = [param ?? ''].flat().join(' ').trim();
   return query.length > MAX_NAME_LENGTH
-    ? { error: `A search can be up to ${MAX_NAME_LENGTH} characters.` }
+    ? { error: `A search can be up to ${MAX_NAME_LENGTH} characters` }
     : { value: query };
 }
 
@@ -31,9 +33,7 @@ function parseNumberParam(param: LinkParam, rule: NumberRule): FieldResult<numbe
   return param ? parseNumberField(param, rule, '.') : { value: undefined };
 }
 
-export function parsePriceParams(
-  params: Partial<Record<keyof PriceLinkValues, LinkParam>>,
-): FormResult<PriceLinkValues> {
+export function parsePriceParams(params: PriceParams): FormResult<PriceLinkValues> {
   return combineFields<PriceLinkValues>({
     cost: parseNumberParam(params.cost, UNIT_COST_RULE),
     margin: parseNumberParam(params.margin, MARGIN_RULE),

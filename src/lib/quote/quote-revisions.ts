@@ -20,7 +20,10 @@ export function hasPendingRevision(job: Job): boolean {
 }
 
 /** Returns the quote as sent, or the one that sending or sharing the job today would issue. */
-export function getCurrentQuote(job: Job, { client, business, today }: QuoteContext): QuoteDocument {
+export function getCurrentQuote(
+  job: Job,
+  { client, business, today }: QuoteContext,
+): QuoteDocument {
   const sentQuote = job.quoteRevisions.at(-1)?.quote;
   if (sentQuote && job.status !== 'draft' && !hasPendingRevision(job)) return sentQuote;
 

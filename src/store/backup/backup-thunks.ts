@@ -1,3 +1,12 @@
+import { trackEvent } from '../analytics/track-event';
+import { selectDatabase } from '../database/database-selectors';
+import { commitChanges } from '../database/database-thunks';
+import { writeExportFile, type ProgressListener } from '../export/write-export-file';
+import { selectJobCount } from '../jobs/job-selectors';
+import { selectPrefs } from '../prefs/prefs-selectors';
+import { selectToday } from '../session/session-slice';
+import type { AppThunk } from '../store-types';
+
 import {
   buildBackupFileName,
   formatBackupEntries,
@@ -10,20 +19,17 @@ import type { Database } from '@/lib/database/database';
 import { MAX_BACKUP_BYTES } from '@/lib/limits';
 import { OperationError } from '@/lib/operation-error';
 
-import { trackEvent } from '../analytics/track-event';
-import { selectDatabase } from '../database/database-selectors';
-import { commitChanges } from '../database/database-thunks';
-import { writeExportFile, type ProgressListener } from '../export/write-export-file';
-import { selectJobCount } from '../jobs/job-selectors';
-import { selectPrefs } from '../prefs/prefs-selectors';
-import { selectToday } from '../session/session-slice';
-import type { AppThunk } from '../store-types';
-
 /** Writes `database` to a backup file and opens the share sheet. It changes no stored data. */
-export function shareBackup(database: Database, onProgress: ProgressListener): AppThunk<Promise<void>> {
+export function shareBackup(
+  database: Database,
+  onProgress: ProgressListener,
+): AppThunk<Promise<void>> {
   return async (_dispatch, getState, services) => {
     const entries = listBackupEntries(database);
-    const header = formatBackupHeader(entries.length, services.clock.getCurrentTime().toISOString());
+    const header = formatBackupHeader(
+      entries.length,
+      services.clock.getCurrentTime().toISOString(),
+    );
     let byteCount = header.length;
 
     function formatWithinLimit(batch: BackupEntry[]): string {

@@ -1,3 +1,10 @@
+import { trackEvent } from '../analytics/track-event';
+import { selectDatabase } from '../database/database-selectors';
+import { commitChanges } from '../database/database-thunks';
+import type { ProgressListener } from '../export/write-export-file';
+import { selectJobCount } from '../jobs/job-selectors';
+import type { AppThunk } from '../store-types';
+
 import type { Backup } from '@/lib/backup/backup-format';
 import { filterNewerRecords, mergePrefs } from '@/lib/backup/merge-backup';
 import { parseBackup, type BackupResult } from '@/lib/backup/parse-backup';
@@ -6,13 +13,6 @@ import type { DatabaseChanges } from '@/lib/database/apply-changes';
 import type { Database } from '@/lib/database/database';
 import { MAX_BACKUP_BYTES } from '@/lib/limits';
 import { OperationError } from '@/lib/operation-error';
-
-import { trackEvent } from '../analytics/track-event';
-import { selectDatabase } from '../database/database-selectors';
-import { commitChanges } from '../database/database-thunks';
-import type { ProgressListener } from '../export/write-export-file';
-import { selectJobCount } from '../jobs/job-selectors';
-import type { AppThunk } from '../store-types';
 
 const RESTORE_BATCH_SIZE = 100;
 
@@ -57,10 +57,14 @@ export function restoreBackup(
   return async (dispatch, getState, { clock }) => {
     const hasNoOtherJobs = selectJobCount(getState()) === 0;
     const steps: RestoreStep[] = [
-      ({ nextQuoteNumber }) => ({ nextQuoteNumber: Math.max(nextQuoteNumber, backup.nextQuoteNumber) }),
+      ({ nextQuoteNumber }) => ({
+        nextQuoteNumber: Math.max(nextQuoteNumber, backup.nextQuoteNumber),
+      }),
       ...RESTORE_ORDER.flatMap((name) => listCollectionSteps(backup, name)),
       ({ business, prefs }) => ({
-        business: usesBackupBusiness ? (backup.business ?? business) : (business ?? backup.business),
+        business: usesBackupBusiness
+          ? (backup.business ?? business)
+          : (business ?? backup.business),
         prefs: {
           ...mergePrefs(backup.prefs, prefs),
           lastBackupAt: hasNoOtherJobs ? backup.createdAt : prefs.lastBackupAt,

@@ -1,3 +1,9 @@
+import { selectDatabase } from '../database/database-selectors';
+import { commitChanges } from '../database/database-thunks';
+import type { AppThunk } from '../store-types';
+
+import { selectEditableDraftsNotIn } from './business-selectors';
+
 import type { BusinessValues } from '@/lib/business/business-form';
 import type { Logo } from '@/lib/business/logo';
 import type { Database } from '@/lib/database/database';
@@ -5,12 +11,6 @@ import type { Timestamp } from '@/lib/field-schemas';
 import type { Job } from '@/lib/jobs/job';
 import { OperationError } from '@/lib/operation-error';
 import { calculateEstimate } from '@/lib/pricing/estimate';
-
-import { selectDatabase } from '../database/database-selectors';
-import { commitChanges } from '../database/database-thunks';
-import type { AppThunk } from '../store-types';
-
-import { selectEditableDraftsNotIn } from './business-selectors';
 
 /** Keeps the amounts and rounds the price to the minor unit of `currency`. */
 function relabelCurrency(job: Job, currency: string, now: Timestamp): Job {
@@ -22,7 +22,10 @@ function relabelCurrency(job: Job, currency: string, now: Timestamp): Job {
 function findUnusedLogoIds({ logos, jobs }: Database, currentLogo: Logo | null): string[] {
   const otherLogoIds = Object.keys(logos).filter((id) => id !== currentLogo?.id);
   return otherLogoIds.filter(
-    (id) => !Object.values(jobs).some((job) => job.quoteRevisions.some(({ quote }) => quote.logoId === id)),
+    (id) =>
+      !Object.values(jobs).some((job) =>
+        job.quoteRevisions.some(({ quote }) => quote.logoId === id),
+      ),
   );
 }
 

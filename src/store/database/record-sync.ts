@@ -1,8 +1,8 @@
-import type { Services } from '@/services/services';
-
 import type { AppStore } from '../store-types';
 
 import { selectDatabase } from './database-selectors';
+
+import type { Services } from '@/services/services';
 
 /**
  * Runs `sync` now, after each change to a job or client, and on each return to the foreground.
@@ -12,9 +12,10 @@ import { selectDatabase } from './database-selectors';
 export function startRecordSync(
   store: AppStore,
   { application, clock }: Services,
-  sync: () => Promise<void>,
+  sync: (isForeground: boolean) => Promise<void>,
 ): () => void {
   let observedDatabase = selectDatabase(store.getState());
+  let isForeground = true;
   let isQueued = false;
   let isStopped = false;
   let previousRun = Promise.resolve();
@@ -25,7 +26,7 @@ export function startRecordSync(
     previousRun = previousRun.then(async () => {
       await clock.yieldToEventLoop();
       isQueued = false;
-      if (!isStopped) await sync();
+      if (!isStopped) await sync(isForeground);
     });
   }
 
@@ -34,7 +35,8 @@ export function startRecordSync(
     observedDatabase = selectDatabase(store.getState());
     if (observedDatabase.jobs !== jobs || observedDatabase.clients !== clients) queueRun();
   });
-  const unsubscribeFromForeground = application.subscribeToForeground((isForeground) => {
+  const unsubscribeFromForeground = application.subscribeToForeground((isNowForeground) => {
+    isForeground = isNowForeground;
     if (isForeground) queueRun();
   });
   queueRun();

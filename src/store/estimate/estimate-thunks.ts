@@ -1,3 +1,12 @@
+import { trackEvent } from '../analytics/track-event';
+import { selectJobClient } from '../clients/client-selectors';
+import { selectDatabase } from '../database/database-selectors';
+import { commitChanges } from '../database/database-thunks';
+import { selectCanCreateJob } from '../entitlement/entitlement-selectors';
+import { requireCostLineLimit, requireEditableJob } from '../jobs/job-guards';
+import { selectJob, selectJobCount } from '../jobs/job-selectors';
+import type { AppThunk, RootState } from '../store-types';
+
 import { resolveClient } from '@/lib/clients/resolve-client';
 import type { DatabaseChanges } from '@/lib/database/apply-changes';
 import { applyEstimate, createJob, isSentQuoteChanged } from '@/lib/estimate/apply-estimate';
@@ -9,16 +18,12 @@ import { OperationError } from '@/lib/operation-error';
 import { formatQuoteRef } from '@/lib/quote/quote-ref';
 import { rememberCosts } from '@/lib/saved-costs/remember-costs';
 
-import { trackEvent } from '../analytics/track-event';
-import { selectJobClient } from '../clients/client-selectors';
-import { selectDatabase } from '../database/database-selectors';
-import { commitChanges } from '../database/database-thunks';
-import { selectCanCreateJob } from '../entitlement/entitlement-selectors';
-import { requireCostLineLimit, requireEditableJob } from '../jobs/job-guards';
-import { selectJob, selectJobCount } from '../jobs/job-selectors';
-import type { AppThunk, RootState } from '../store-types';
-
-function buildNewJob(state: RootState, values: EstimateValues, clientId: string, now: Timestamp): Job {
+function buildNewJob(
+  state: RootState,
+  values: EstimateValues,
+  clientId: string,
+  now: Timestamp,
+): Job {
   if (!selectCanCreateJob(state)) {
     throw new OperationError('jobLimitReached', `jobCount ${selectJobCount(state)}`);
   }
@@ -27,7 +32,12 @@ function buildNewJob(state: RootState, values: EstimateValues, clientId: string,
   return createJob(values, { clientId, quoteRef, quoteLayout: prefs.defaultQuoteLayout }, now);
 }
 
-function buildEditedJob(state: RootState, values: EstimateValues, clientId: string, now: Timestamp): Job {
+function buildEditedJob(
+  state: RootState,
+  values: EstimateValues,
+  clientId: string,
+  now: Timestamp,
+): Job {
   const job = requireEditableJob(state, values.id);
   const hasUnsharedChanges =
     job.hasUnsharedChanges || isSentQuoteChanged(job, selectJobClient(state, job), values);
@@ -60,7 +70,9 @@ function buildEstimateChanges(
 export function saveEstimate(values: EstimateValues): AppThunk<Promise<void>> {
   return async (dispatch, getState, { createId }) => {
     const isNewJob = selectJob(getState(), values.id) === undefined;
-    await dispatch(commitChanges((state, now) => buildEstimateChanges(state, values, now, createId)));
+    await dispatch(
+      commitChanges((state, now) => buildEstimateChanges(state, values, now, createId)),
+    );
     if (isNewJob) {
       const jobsCount = selectJobCount(getState());
       dispatch(trackEvent('jobCreated', { jobsCount, costLineCount: values.costLines.length }));

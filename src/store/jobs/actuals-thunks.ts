@@ -1,12 +1,12 @@
-import { filterByPhase, upsertCostLine, type CostKind, type CostLine } from '@/lib/jobs/cost-line';
-import { canRecordActuals } from '@/lib/jobs/job-status';
-import { OperationError } from '@/lib/operation-error';
-
 import { trackEvent } from '../analytics/track-event';
 import type { AppThunk } from '../store-types';
 
 import { requireCostLineLimit, requireJob } from './job-guards';
 import { updateJob } from './job-thunks';
+
+import { filterByPhase, upsertCostLine, type CostKind, type CostLine } from '@/lib/jobs/cost-line';
+import { canRecordActuals } from '@/lib/jobs/job-status';
+import { OperationError } from '@/lib/operation-error';
 
 function updateActuals(
   jobId: string,
@@ -31,22 +31,29 @@ function updateActuals(
 }
 
 export function saveActualLine(jobId: string, line: CostLine): AppThunk<Promise<void>> {
-  return updateActuals(jobId, (actualLines) => upsertCostLine(actualLines, { ...line, phase: 'actual' }));
+  return updateActuals(jobId, (actualLines) =>
+    upsertCostLine(actualLines, { ...line, phase: 'actual' }),
+  );
 }
 
 export function removeActualLine(jobId: string, lineId: string): AppThunk<Promise<void>> {
   return updateActuals(jobId, (actualLines) => actualLines.filter(({ id }) => id !== lineId));
 }
 
-/** Records the estimate as the actual cost of each of `kinds` that has no actual line yet. */
-export function copyEstimateToActuals(jobId: string, kinds: CostKind[]): AppThunk<Promise<void>> {
+/** Records the estimate of `kind` as its actual cost, unless it already has an actual line. */
+export function copyEstimateToActuals(jobId: string, kind: CostKind): AppThunk<Promise<void>> {
   return (dispatch, _getState, { createId }) =>
     dispatch(
       updateActuals(jobId, (actualLines, estimateLines) => {
-        const unrecordedKinds = kinds.filter((kind) => actualLines.every((line) => line.kind !== kind));
+        if (actualLines.some((line) => line.kind === kind)) return actualLines;
         const copiedLines = estimateLines
-          .filter((line) => unrecordedKinds.includes(line.kind))
-          .map((line): CostLine => ({ ...line, id: createId(), phase: 'actual', isContingency: false }));
+          .filter((line) => line.kind === kind)
+          .map((line): CostLine => ({
+            ...line,
+            id: createId(),
+            phase: 'actual',
+            isContingency: false,
+          }));
         return [...actualLines, ...copiedLines];
       }),
     );

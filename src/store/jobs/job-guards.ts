@@ -1,12 +1,12 @@
-import type { CostLine } from '@/lib/jobs/cost-line';
-import { MAX_COST_LINE_COUNT } from '@/lib/limits';
-import type { Job } from '@/lib/jobs/job';
-import { OperationError } from '@/lib/operation-error';
-
 import { selectIsJobLocked } from '../entitlement/entitlement-selectors';
 import type { RootState } from '../store-types';
 
 import { selectJob } from './job-selectors';
+
+import type { CostLine } from '@/lib/jobs/cost-line';
+import type { Job } from '@/lib/jobs/job';
+import { MAX_COST_LINE_COUNT } from '@/lib/limits';
+import { OperationError } from '@/lib/operation-error';
 
 export function requireJob(state: RootState, jobId: string): Job {
   const job = selectJob(state, jobId);
@@ -22,6 +22,9 @@ export function requireEditableJob(state: RootState, jobId: string): Job {
 
 export function requireCostLineLimit(costLines: CostLine[]): void {
   if (costLines.length > MAX_COST_LINE_COUNT) {
-    throw new OperationError('tooManyCostLines', `${costLines.length} exceeds ${MAX_COST_LINE_COUNT}`);
+    throw new OperationError(
+      'tooManyCostLines',
+      `${costLines.length} exceeds ${MAX_COST_LINE_COUNT}`,
+    );
   }
 }

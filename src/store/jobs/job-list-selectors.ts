@@ -1,12 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
-import { isDueSoon } from '@/lib/jobs/deadline';
-import type { Job } from '@/lib/jobs/job';
-import { prioritizeUrgentJobs } from '@/lib/jobs/job-order';
-import { buildJobSearchEntries, searchJobs } from '@/lib/jobs/job-search';
-import { calculatePipeline } from '@/lib/jobs/pipeline';
-import { splitSearchQuery } from '@/lib/search/search-text';
-
 import { selectCurrency } from '../business/business-selectors';
 import { selectClientsById } from '../clients/client-selectors';
 import { selectToday } from '../session/session-slice';
@@ -14,16 +7,32 @@ import type { RootState } from '../store-types';
 
 import { selectJobsNewestFirst } from './job-selectors';
 
-export const selectPipeline = createSelector([selectJobsNewestFirst, selectCurrency], calculatePipeline);
+import { isDueSoon } from '@/lib/jobs/deadline';
+import type { Job } from '@/lib/jobs/job';
+import { prioritizeUrgentJobs } from '@/lib/jobs/job-order';
+import { buildJobSearchEntries, searchJobs } from '@/lib/jobs/job-search';
+import { calculatePipeline } from '@/lib/jobs/pipeline';
+import { splitSearchQuery } from '@/lib/search/search-text';
+
+export const selectPipeline = createSelector(
+  [selectJobsNewestFirst, selectCurrency],
+  calculatePipeline,
+);
 
 export const selectDueSoonCount = createSelector(
   [selectJobsNewestFirst, selectToday],
   (jobs, today) => jobs.filter((job) => isDueSoon(job, today)).length,
 );
 
-const selectJobsInListOrder = createSelector([selectJobsNewestFirst, selectToday], prioritizeUrgentJobs);
+const selectJobsInListOrder = createSelector(
+  [selectJobsNewestFirst, selectToday],
+  prioritizeUrgentJobs,
+);
 
-const selectSearchEntries = createSelector([selectJobsInListOrder, selectClientsById], buildJobSearchEntries);
+const selectSearchEntries = createSelector(
+  [selectJobsInListOrder, selectClientsById],
+  buildJobSearchEntries,
+);
 
 const selectSearchMatches = createSelector(
   [selectSearchEntries, (_state: RootState, query: string) => query],

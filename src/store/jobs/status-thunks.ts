@@ -1,13 +1,13 @@
-import type { Job, JobStatus } from '@/lib/jobs/job';
-import { canChangeStatus } from '@/lib/jobs/job-status';
-import { OperationError } from '@/lib/operation-error';
-import { recordSentQuote } from '@/lib/quote/quote-revisions';
-
 import { trackEvent } from '../analytics/track-event';
 import { selectCurrentQuote } from '../quote/quote-selectors';
 import type { AppThunk } from '../store-types';
 
 import { updateJob } from './job-thunks';
+
+import type { Job, JobStatus } from '@/lib/jobs/job';
+import { canChangeStatus } from '@/lib/jobs/job-status';
+import { OperationError } from '@/lib/operation-error';
+import { recordSentQuote } from '@/lib/quote/quote-revisions';
 
 export function changeJobStatus(jobId: string, status: JobStatus): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { createId }) => {
@@ -32,7 +32,10 @@ export function changeJobStatus(jobId: string, status: JobStatus): AppThunk<Prom
 export function setJobDeclined(jobId: string, isDeclined: boolean): AppThunk<Promise<void>> {
   return updateJob(jobId, (job, _state, now) => {
     if (job.status !== 'sent') {
-      throw new OperationError('invalidStatusChange', `a job in status ${job.status} has no decline`);
+      throw new OperationError(
+        'invalidStatusChange',
+        `a job in status ${job.status} has no decline`,
+      );
     }
     return { declinedAt: isDeclined ? now : null };
   });

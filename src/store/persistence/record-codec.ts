@@ -17,7 +17,9 @@ const MAX_VALUE_BYTES = 1_900_000;
 const MIN_VALUE_LENGTH = 1_025;
 
 export type DecodedRecord =
-  { status: 'valid'; table: TableName; record: unknown } | { status: 'corrupt' } | { status: 'newerVersion' };
+  | { status: 'valid'; table: TableName; record: unknown }
+  | { status: 'corrupt' }
+  | { status: 'newerVersion' };
 
 /** Throws when `record` violates the schema of `table` or could not be read back. */
 export function encodeRecord(table: TableName, record: unknown): string {
@@ -41,7 +43,9 @@ export function decodeRecord(address: RecordAddress | null, value: string): Deco
     if (schemaVersion > SCHEMA_VERSION) return { status: 'newerVersion' };
     if (address === null) return { status: 'corrupt' };
     const record = migrateRecord(address.table, envelope.record, schemaVersion);
-    return isWellFormed(address, record) ? { status: 'valid', table: address.table, record } : { status: 'corrupt' };
+    return isWellFormed(address, record)
+      ? { status: 'valid', table: address.table, record }
+      : { status: 'corrupt' };
   } catch {
     return { status: 'corrupt' };
   }

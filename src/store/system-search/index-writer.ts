@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '@/lib/batches';
 import type { Database } from '@/lib/database/database';
 import type { Job } from '@/lib/jobs/job';
 import {
@@ -16,12 +17,6 @@ interface IndexEntry {
   record: SearchRecord;
 }
 
-function splitIntoBatches<T>(items: T[]): T[][] {
-  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, batchIndex) =>
-    items.slice(batchIndex * BATCH_SIZE, (batchIndex + 1) * BATCH_SIZE),
-  );
-}
-
 /**
  * Returns a function that brings the system's index up to date with a database. Its first call
  * rebuilds the index, which the system may have purged; later calls write only the differences.
@@ -36,7 +31,7 @@ export function createIndexWriter(
   let isCleared = false;
 
   async function runInBatches<T>(items: T[], write: (batch: T[]) => Promise<void>): Promise<void> {
-    for (const batch of splitIntoBatches(items)) {
+    for (const batch of splitIntoBatches(items, BATCH_SIZE)) {
       await clock.yieldToEventLoop();
       if (signal.aborted) return;
       await write(batch);

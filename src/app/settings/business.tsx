@@ -1,0 +1,2 @@
+export { BusinessDetailsScreen as default } from '@/components/business/business-details-screen';
+export { ScreenError as ErrorBoundary } from '@/components/shell/screen-error';

@@ -1,0 +1,116 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Info from 'lucide-react-native/icons/info';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { Tip } from '../common/tip';
+import { useMoneyFormatter } from '../common/use-money-formatter';
+import { useOperation } from '../common/use-operation';
+import { CostLineList } from '../costs/cost-line-list';
+import { CostLineSheet } from '../costs/cost-line-sheet';
+import { useCostLineSheet } from '../costs/use-cost-line-sheet';
+import { LockedJobNotice } from '../paywall/locked-job-notice';
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
+import { Notice } from '../ui/notice';
+import { ScreenBody } from '../ui/screen-body';
+import { Section } from '../ui/section';
+import { StackScreen } from '../ui/stack-screen';
+import { showToast } from '../ui/toast';
+
+import { ActualsComparison } from './actuals-comparison';
+import { ActualsTotals } from './actuals-totals';
+import { UnrecordedKinds } from './unrecorded-kinds';
+
+import { getJobOutcome } from '@/lib/insights/job-outcome';
+import { getCostLineTitle } from '@/lib/jobs/cost-labels';
+import { filterByPhase, type CostLine } from '@/lib/jobs/cost-line';
+import { getLabourRate } from '@/lib/jobs/cost-line-form';
+import type { Job } from '@/lib/jobs/job';
+import { canRecordActuals } from '@/lib/jobs/job-status';
+import { selectBusiness } from '@/store/business/business-selectors';
+import { selectIsJobLocked, selectIsPro } from '@/store/entitlement/entitlement-selectors';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { removeActualLine, saveActualLine } from '@/store/jobs/actuals-thunks';
+
+export function ActualsScreen({ job }: { job: Job }): ReactElement {
+  const dispatch = useAppDispatch();
+  const isPro = useAppSelector(selectIsPro);
+  const isLocked = useAppSelector((state) => selectIsJobLocked(state, job.id));
+  const { defaultLabourRate } = useAppSelector(selectBusiness);
+  const formatAmount = useMoneyFormatter(job.currency);
+  const costSheet = useCostLineSheet();
+
+  const { currency } = job;
+  const { actuals } = getJobOutcome(job);
+  const isEditable = !isLocked && canRecordActuals(job);
+  const nextKind = actuals.kinds.find(
+    ({ estimate, isRecorded }) => estimate > 0 && !isRecorded,
+  )?.kind;
+  const Summary = isPro ? ActualsComparison : ActualsTotals;
+
+  const saveLine = (line: CostLine): Promise<void> => dispatch(saveActualLine(job.id, line));
+  const undoRemoval = useOperation('Cost not restored', saveLine);
+  const removeLine = useOperation('Cost not removed', async (line: CostLine) => {
+    await dispatch(removeActualLine(job.id, line.id));
+    const action = { label: 'Undo', onPress: () => undoRemoval.run(line) };
+    showToast({ type: 'info', title: `Removed ${getCostLineTitle(line)}`, action });
+  });
+
+  return (
+    <StackScreen title="Actuals">
+      <ScreenBody
+        footer={
+          isEditable && (
+            <Button
+              icon={Plus}
+              label="Record a cost"
+              onPress={() => costSheet.addLine(nextKind ?? 'labour')}
+            />
+          )
+        }
+      >
+        {isLocked && <LockedJobNotice />}
+        {!isLocked && !canRecordActuals(job) && (
+          <Notice
+            icon={Info}
+            message="You can record actuals once this job is marked as accepted."
+          />
+        )}
+        {isEditable && (
+          <Tip
+            id="actuals"
+            message="Record costs as you go, or all at the end. Each one you add helps you price the next job."
+          />
+        )}
+        {actuals.hasActuals ? (
+          <Summary actuals={actuals} currency={currency} />
+        ) : (
+          <EmptyState
+            icon={ClipboardCheck}
+            title="No costs recorded"
+            message={`You estimated ${formatAmount(actuals.estimatedCost)} of costs for this job.`}
+          />
+        )}
+        {isEditable && <UnrecordedKinds jobId={job.id} kinds={actuals.kinds} currency={currency} />}
+        {actuals.hasActuals && (
+          <Section title="Recorded" amount={formatAmount(actuals.actualCost)}>
+            <CostLineList
+              costLines={filterByPhase(job.costLines, 'actual')}
+              currency={currency}
+              onLinePress={isEditable ? costSheet.editLine : undefined}
+            />
+          </Section>
+        )}
+      </ScreenBody>
+      <CostLineSheet
+        controller={costSheet}
+        phase="actual"
+        currency={currency}
+        labourRate={getLabourRate(job.costLines, defaultLabourRate)}
+        onSave={saveLine}
+        onRemove={removeLine.run}
+      />
+    </StackScreen>
+  );
+}

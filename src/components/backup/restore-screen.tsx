@@ -1,0 +1,31 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '../ui/empty-state';
+import { Footnote } from '../ui/footnote';
+import { ScreenBody } from '../ui/screen-body';
+import { StackScreen } from '../ui/stack-screen';
+import { useBackHandler } from '../ui/use-back-handler';
+
+import { RestorePicker } from './restore-picker';
+
+import { ANALYTICS_NOTICE } from '@/lib/notices';
+
+/** Restores before the routes exist: on first run and from the recovery screen. */
+export function RestoreScreen({ onClose }: { onClose: () => void }): ReactElement {
+  useBackHandler(true, onClose);
+  return (
+    <StackScreen onBack={onClose}>
+      <ScreenBody>
+        <EmptyState
+          icon={ArchiveRestore}
+          title="Restore a backup"
+          message="Bring back your jobs, clients and business details from a backup file."
+        />
+        <Footnote icon={ShieldCheck}>{ANALYTICS_NOTICE}</Footnote>
+        <RestorePicker buttonVariant="primary" onRestored={onClose} />
+      </ScreenBody>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../ui/text';
+
+import { useTheme } from '@/theme';
+
+export function ClientAvatar({ name }: { name: string }): ReactElement {
+  const { colors } = useTheme();
+  const [initial = ''] = name;
+  return (
+    <View aria-hidden style={[styles.avatar, { backgroundColor: colors.surfaceVariant }]}>
+      <Text variant="button" allowFontScaling={false}>
+        {initial.toUpperCase()}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    width: 40,
+    height: 40,
+    borderRadius: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

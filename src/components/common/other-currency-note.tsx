@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+
+import { Text } from '../ui/text';
+
+import { formatCount } from '@/lib/numbers/format-number';
+
+/** Goes beneath a total across jobs, which covers the business currency only. */
+export function OtherCurrencyNote({ jobCount }: { jobCount: number }): ReactElement | null {
+  if (jobCount === 0) return null;
+  return (
+    <Text variant="secondary" color="textSecondary">
+      {`Leaves out ${formatCount(jobCount, 'job')} in another currency.`}
+    </Text>
+  );
+}

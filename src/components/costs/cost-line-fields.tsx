@@ -1,0 +1,145 @@
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+
+import { MoneyField } from '../common/money-field';
+import type { FormController } from '../common/use-form';
+import { ChipGroup, type ChipOption } from '../ui/chip-group';
+import { Columns } from '../ui/columns';
+import { FieldMessage } from '../ui/field-message';
+import { DECIMAL_INPUT_PROPS } from '../ui/input-box';
+import { NEXT_FIELD_PROPS, TextField } from '../ui/text-field';
+
+import { CostSuggestions } from './cost-suggestions';
+
+import { COST_KIND_LABELS } from '@/lib/jobs/cost-labels';
+import { COST_KINDS, type CostKind, type LabourUnit } from '@/lib/jobs/cost-line';
+import {
+  changeLineKind,
+  formatUnitCostInput,
+  isTimedLabour,
+  type CostLineForm,
+  type CostLineFormContext,
+  type CostLineValues,
+} from '@/lib/jobs/cost-line-form';
+import type { SavedCost } from '@/lib/saved-costs/saved-cost';
+
+const KIND_OPTIONS = COST_KINDS.map((kind) => ({
+  value: kind,
+  label: kind === 'other' ? 'Other' : COST_KIND_LABELS[kind].singular,
+}));
+
+const LABOUR_UNIT_OPTIONS: ChipOption<LabourUnit>[] = [
+  { value: 'hour', label: 'By the hour' },
+  { value: 'day', label: 'By the day' },
+];
+
+const DESCRIPTION_EXAMPLES: Record<CostKind, string> = {
+  labour: 'Such as “Strip out and fit”',
+  material: 'Such as “Copper pipe”',
+  overhead: 'Such as “Van and insurance”',
+  other: 'Such as “Skip hire”',
+};
+
+function getAmountLabels(form: CostLineForm): {
+  quantity: string;
+  unitCost: string;
+  hint?: string;
+} {
+  if (!isTimedLabour(form)) return { quantity: 'Quantity', unitCost: 'Cost each' };
+  return form.unit === 'day'
+    ? {
+        quantity: 'Days',
+        unitCost: 'Day rate',
+        hint: 'What a day costs you, your own pay included.',
+      }
+    : {
+        quantity: 'Hours',
+        unitCost: 'Hourly rate',
+        hint: 'What an hour costs you, your own pay included.',
+      };
+}
+
+interface CostLineFieldsProps {
+  controller: FormController<CostLineForm, CostLineValues>;
+  context: CostLineFormContext;
+  /** False for an allowance, which belongs to the kind that ran over. */
+  canChangeKind: boolean;
+  hasSuggestions: boolean;
+}
+
+export function CostLineFields({
+  controller: { form, setForm, getFieldProps },
+  context,
+  canChangeKind,
+  hasSuggestions,
+}: CostLineFieldsProps): ReactElement {
+  const quantityRef = useRef<TextInput>(null);
+  const labels = getAmountLabels(form);
+
+  function applySavedCost({ kind, description, unit, unitCost }: SavedCost): void {
+    const unitCostText = formatUnitCostInput(unitCost, context);
+    setForm({ ...changeLineKind(form, kind, context), description, unit, unitCost: unitCostText });
+    quantityRef.current?.focus();
+  }
+
+  return (
+    <>
+      {canChangeKind && (
+        <ChipGroup
+          label="Kind of cost"
+          options={KIND_OPTIONS}
+          value={form.kind}
+          onChange={(kind) => setForm(changeLineKind(form, kind, context))}
+        />
+      )}
+      <TextField
+        label="Description"
+        placeholder={DESCRIPTION_EXAMPLES[form.kind]}
+        autoFocus={hasSuggestions}
+        {...NEXT_FIELD_PROPS}
+        {...getFieldProps('description')}
+      />
+      {hasSuggestions && (
+        <CostSuggestions
+          kind={form.kind}
+          description={form.description}
+          currency={context.currency}
+          onSelect={applySavedCost}
+        />
+      )}
+      {isTimedLabour(form) && (
+        <ChipGroup
+          label="Labour unit"
+          options={LABOUR_UNIT_OPTIONS}
+          value={form.unit}
+          onChange={getFieldProps('unit').onChangeText}
+        />
+      )}
+      <Columns minColumnWidth={80} gap={8}>
+        <TextField
+          ref={quantityRef}
+          label={labels.quantity}
+          {...DECIMAL_INPUT_PROPS}
+          {...NEXT_FIELD_PROPS}
+          {...getFieldProps('quantity')}
+        />
+        {form.kind !== 'labour' && (
+          <TextField
+            label="Unit"
+            placeholder="m², kg"
+            autoCapitalize="none"
+            autoCorrect={false}
+            {...NEXT_FIELD_PROPS}
+            {...getFieldProps('unit')}
+          />
+        )}
+        <MoneyField
+          label={labels.unitCost}
+          currency={context.currency}
+          {...getFieldProps('unitCost')}
+        />
+      </Columns>
+      <FieldMessage hint={labels.hint} />
+    </>
+  );
+}

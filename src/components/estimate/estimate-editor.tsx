@@ -1,0 +1,168 @@
+import { router } from 'expo-router';
+import { useMemo, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Tip } from '../common/tip';
+import { useDiscardGuard } from '../common/use-discard-guard';
+import { useMoneyFormatter } from '../common/use-money-formatter';
+import { useOperation } from '../common/use-operation';
+import { AddCostButtons } from '../costs/add-cost-buttons';
+import { CostLineList } from '../costs/cost-line-list';
+import { CostLineSheet } from '../costs/cost-line-sheet';
+import { useCostLineSheet } from '../costs/use-cost-line-sheet';
+import { useConfirmation } from '../ui/confirm-provider';
+import { ScreenBody, type ScreenScrollView } from '../ui/screen-body';
+import { Section } from '../ui/section';
+import { navigateBack, StackScreen } from '../ui/stack-screen';
+
+import { EstimateFooter } from './estimate-footer';
+import { JobFields } from './job-fields';
+import { MarginCard } from './margin-card';
+import { OverrunHints } from './overrun-hints';
+import { PriceBar } from './price-bar';
+import { PriceSummary } from './price-summary';
+import { useAutosave } from './use-autosave';
+import { useEstimateForm } from './use-estimate-form';
+
+import { isSentQuoteChanged } from '@/lib/estimate/apply-estimate';
+import type { EstimateForm } from '@/lib/estimate/estimate-form';
+import type { EstimateValues } from '@/lib/estimate/estimate-values';
+import { getLabourRate } from '@/lib/jobs/cost-line-form';
+import type { Job } from '@/lib/jobs/job';
+import { sumAmounts } from '@/lib/money/decimal';
+import { sumCostsByKind } from '@/lib/pricing/cost-totals';
+import { calculateClientTotal } from '@/lib/pricing/estimate';
+import { useServices } from '@/services/services-context';
+import { selectBusiness } from '@/store/business/business-selectors';
+import { selectJobClient } from '@/store/clients/client-selectors';
+import { discardUnsavedEstimate, saveEstimate } from '@/store/estimate/estimate-thunks';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
+
+interface EstimateEditorProps {
+  /** Omit for a new job. */
+  job?: Job;
+  baselineForm: EstimateForm;
+  /** An autosaved form to continue from. */
+  unsavedForm?: EstimateForm;
+}
+
+export function EstimateEditor({
+  job,
+  baselineForm,
+  unsavedForm = baselineForm,
+}: EstimateEditorProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const { haptics } = useServices();
+  const requestConfirmation = useConfirmation();
+  const { defaultLabourRate } = useAppSelector(selectBusiness);
+  const { form, hasChanges, priceResult, errors, validate, updateForm, saveLine, removeLine } =
+    useEstimateForm(baselineForm, unsavedForm);
+  const { jobId, costLines, currency } = form;
+  const { pricing } = priceResult;
+  const formatAmount = useMoneyFormatter(currency);
+  const costsByKind = useMemo(() => sumCostsByKind(costLines, 'estimate'), [costLines]);
+  const estimatedCost = sumAmounts(Object.values(costsByKind));
+  const costSheet = useCostLineSheet();
+  const scrollRef = useRef<ScreenScrollView>(null);
+  const priceOffsetRef = useRef(0);
+  const { isLeaving, leaveScreen } = useDiscardGuard(hasChanges, () =>
+    dispatch(discardUnsavedEstimate(jobId)),
+  );
+
+  async function confirmSentQuoteChange(values: EstimateValues): Promise<boolean> {
+    if (!job || !isSentQuoteChanged(job, selectJobClient(store.getState(), job), values))
+      return true;
+    const oldTotal = formatAmount(calculateClientTotal(job).clientTotal);
+    const newTotal = formatAmount(calculateClientTotal(values).clientTotal);
+    const totalChange =
+      oldTotal === newTotal ? '' : `The client total goes from ${oldTotal} to ${newTotal}. `;
+    return requestConfirmation({
+      title: 'Change a quote you have sent?',
+      message: `${totalChange}Share it again afterwards, so your client has the new version.`,
+      confirmLabel: 'Save changes',
+      cancelLabel: 'Keep editing',
+    });
+  }
+
+  const save = useOperation('Job not saved', async () => {
+    const { values, hasDetailsError } = validate();
+    if (values === null) {
+      haptics.playFeedback('error');
+      return scrollRef.current?.scrollTo({ y: hasDetailsError ? 0 : priceOffsetRef.current });
+    }
+    if (!(await confirmSentQuoteChange(values))) return;
+    await dispatch(saveEstimate(values));
+    haptics.playFeedback('success');
+    leaveScreen(job ? navigateBack : () => router.replace(`/jobs/${jobId}/quote`));
+  });
+  const isSaving = save.isPending || isLeaving;
+  useAutosave(form, { hasChanges, isPaused: isSaving });
+
+  return (
+    <StackScreen isModal title={job ? `Edit ${job.quoteRef}` : 'New job'}>
+      <ScreenBody
+        scrollRef={scrollRef}
+        footer={
+          <EstimateFooter
+            estimate={pricing}
+            currency={currency}
+            isSaving={isSaving}
+            onSave={save.run}
+          />
+        }
+      >
+        <JobFields form={form} errors={errors} onChange={updateForm} />
+        <Section title="Costs" amount={formatAmount(estimatedCost)}>
+          <CostLineList
+            costLines={costLines}
+            currency={currency}
+            onLinePress={costSheet.editLine}
+          />
+          <AddCostButtons onPress={costSheet.addLine} />
+        </Section>
+        <View onLayout={({ nativeEvent }) => (priceOffsetRef.current = nativeEvent.layout.y)}>
+          <Section title="Price">
+            <Tip
+              id="suggestedPrice"
+              message="Slide to the margin you want, and the suggested price follows. You can always type your own price or total."
+            />
+            <MarginCard
+              marginText={form.marginText}
+              onMarginChange={(marginText) => updateForm({ marginText })}
+              suggestedPrice={formatAmount(pricing?.suggestedPrice)}
+            >
+              <PriceBar
+                costsByKind={costsByKind}
+                profit={pricing?.profit ?? 0}
+                currency={currency}
+              />
+            </MarginCard>
+            {pricing && (
+              <OverrunHints
+                costLines={costLines}
+                chosenPrice={pricing.chosenPrice}
+                currency={currency}
+                onAddLine={saveLine}
+              />
+            )}
+            <PriceSummary
+              form={form}
+              {...priceResult}
+              estimatedCost={estimatedCost}
+              onChange={updateForm}
+            />
+          </Section>
+        </View>
+      </ScreenBody>
+      <CostLineSheet
+        controller={costSheet}
+        phase="estimate"
+        currency={currency}
+        labourRate={getLabourRate(costLines, defaultLabourRate)}
+        onSave={saveLine}
+        onRemove={removeLine}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { useMoneyFormatter } from '../common/use-money-formatter';
+import { CostLineList } from '../costs/cost-line-list';
+import { LockedJobNotice } from '../paywall/locked-job-notice';
+import { AmountRow } from '../ui/amount-row';
+import { Group } from '../ui/group';
+import { ScreenBody } from '../ui/screen-body';
+import { Section } from '../ui/section';
+import { StackScreen } from '../ui/stack-screen';
+import { Text } from '../ui/text';
+
+import { ProfitRow } from './profit-row';
+
+import { filterByPhase } from '@/lib/jobs/cost-line';
+import type { Job } from '@/lib/jobs/job';
+import { formatRate } from '@/lib/numbers/format-number';
+import { calculateEstimate } from '@/lib/pricing/estimate';
+import { useServices } from '@/services/services-context';
+
+/** The read-only form of the editor. */
+export function LockedEstimateScreen({ job }: { job: Job }): ReactElement {
+  const { locale } = useServices();
+  const formatAmount = useMoneyFormatter(job.currency);
+  const estimate = calculateEstimate({ ...job, customPrice: job.chosenPrice });
+
+  return (
+    <StackScreen isModal title={`Estimate ${job.quoteRef}`}>
+      <ScreenBody>
+        <LockedJobNotice />
+        <Text variant="headline">{job.title}</Text>
+        {job.scope !== '' && <Text color="textSecondary">{job.scope}</Text>}
+        <Section title="Costs" amount={formatAmount(estimate.estimatedCost)}>
+          <CostLineList
+            costLines={filterByPhase(job.costLines, 'estimate')}
+            currency={job.currency}
+          />
+        </Section>
+        <Section title="Price">
+          <Group>
+            <AmountRow label="Target margin" amount={formatRate(job.targetMarginPct, locale)} />
+            <AmountRow label="Your price" amount={formatAmount(estimate.chosenPrice)} />
+            <ProfitRow estimate={estimate} currency={job.currency} />
+            <AmountRow
+              label={`${job.taxLabel} at ${formatRate(job.taxRatePct, locale)}`}
+              amount={formatAmount(estimate.tax)}
+            />
+            <AmountRow label="Client total" amount={formatAmount(estimate.clientTotal)} />
+          </Group>
+        </Section>
+      </ScreenBody>
+    </StackScreen>
+  );
+}

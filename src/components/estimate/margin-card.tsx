@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../ui/card';
+import { FieldMessage } from '../ui/field-message';
+import { Figure } from '../ui/figure';
+import { InlineNumberInput } from '../ui/inline-number-input';
+import { Text } from '../ui/text';
+
+import { MarginRuler } from './margin-ruler';
+
+import { getFieldError } from '@/lib/forms/form-result';
+import { MARGIN_RULE, parseNumberField } from '@/lib/forms/number-fields';
+import { formatPercent } from '@/lib/numbers/format-number';
+import { convertMarginToMarkup } from '@/lib/pricing/estimate';
+import { useServices } from '@/services/services-context';
+
+interface MarginCardProps {
+  marginText: string;
+  onMarginChange: (marginText: string) => void;
+  /** Formatted. */
+  suggestedPrice: string;
+  children?: ReactNode;
+}
+
+/** The target margin, typed or dragged, and the price that reaches it. */
+export function MarginCard({
+  marginText,
+  onMarginChange,
+  suggestedPrice,
+  children,
+}: MarginCardProps): ReactElement {
+  const { locale } = useServices();
+  const result = parseNumberField(marginText, MARGIN_RULE, locale.decimalSeparator);
+  const marginPct = 'value' in result ? result.value : null;
+  const markupPct = marginPct === null ? null : convertMarginToMarkup(marginPct);
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text variant="bodyStrong">Target margin</Text>
+          <FieldMessage
+            error={getFieldError(result)}
+            hint={`Same as a ${formatPercent(markupPct, locale)} markup`}
+          />
+        </View>
+        <InlineNumberInput
+          label="Target margin"
+          suffix="%"
+          minLength={3}
+          value={marginText}
+          isInvalid={marginPct === null}
+          onChangeText={onMarginChange}
+        />
+      </View>
+      <MarginRuler marginPct={marginPct ?? 0} onChange={(pct) => onMarginChange(String(pct))} />
+      <View accessible aria-label={`Suggested price, ${suggestedPrice}`}>
+        <Text variant="label" color="textSecondary">
+          Suggested price
+        </Text>
+        <Figure variant="figure">{suggestedPrice}</Figure>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  titles: { flex: 1 },
+});

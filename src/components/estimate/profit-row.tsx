@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { getProfitStyle } from '../common/profit-style';
+import { useMoneyFormatter } from '../common/use-money-formatter';
+import { AmountRow } from '../ui/amount-row';
+
+import { formatPercent } from '@/lib/numbers/format-number';
+import type { Estimate } from '@/lib/pricing/estimate';
+import { useServices } from '@/services/services-context';
+
+interface ProfitRowProps {
+  /** Null while an input is invalid. */
+  estimate: Estimate | null;
+  currency: string;
+}
+
+export function ProfitRow({ estimate, currency }: ProfitRowProps): ReactElement {
+  const { locale } = useServices();
+  const formatAmount = useMoneyFormatter(currency);
+  const { label, color } = getProfitStyle(estimate?.profit);
+  return (
+    <AmountRow
+      label={`${label}, ${formatPercent(estimate?.marginPct ?? null, locale)} margin`}
+      amount={formatAmount(estimate?.profit)}
+      color={color}
+    />
+  );
+}

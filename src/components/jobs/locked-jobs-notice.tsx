@@ -1,0 +1,35 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+
+import { openPaywall } from '../paywall/paywall-reasons';
+import { useCsvExport } from '../settings/use-csv-export';
+import { Notice } from '../ui/notice';
+import { ProgressBar } from '../ui/progress-bar';
+
+import { selectHasProEnded, selectLockedJobCount } from '@/store/entitlement/entitlement-selectors';
+import { useAppSelector } from '@/store/hooks';
+
+export function LockedJobsNotice(): ReactElement | null {
+  const lockedCount = useAppSelector(selectLockedJobCount);
+  const hasProEnded = useAppSelector(selectHasProEnded);
+  const { exportCsv, fraction } = useCsvExport();
+  if (lockedCount === 0) return null;
+
+  const cause = hasProEnded
+    ? 'Pro has ended. Nothing was deleted:'
+    : 'The free plan edits 3 jobs, so';
+  const lockedJobs = lockedCount === 1 ? 'oldest job is' : `${lockedCount} oldest jobs are`;
+  return (
+    <>
+      <Notice
+        icon={Lock}
+        message={`${cause} your ${lockedJobs} view-only.`}
+        actions={[
+          { label: 'Export all jobs', onPress: exportCsv },
+          { label: 'Get Pro', onPress: () => openPaywall('lockedJob') },
+        ]}
+      />
+      {fraction !== null && <ProgressBar label="Exporting jobs" fraction={fraction} />}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { LinkErrorNotice } from '../common/link-error-notice';
+import { StackScreen } from '../ui/stack-screen';
+
+import { JobList } from './job-list';
+
+import { parseQueryParam, type LinkParam } from '@/lib/links/link-params';
+
+/** The results of a search from a link, the voice assistant or a shortcut. */
+export function SearchScreen({ queryParam }: { queryParam: LinkParam }): ReactElement {
+  const result = parseQueryParam(queryParam);
+  const query = 'value' in result ? result.value : '';
+  return (
+    <StackScreen title="Search">
+      <JobList
+        key={query}
+        initialQuery={query}
+        header={'error' in result && <LinkErrorNotice reasons={[result.error]} />}
+      />
+    </StackScreen>
+  );
+}

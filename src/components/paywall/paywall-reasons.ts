@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+
+import type { LinkParam } from '@/lib/links/link-params';
+
+/** What the paywall says, by what the user was trying to do. */
+export const PAYWALL_MESSAGES = {
+  general: 'Price as many jobs as you like, and learn from every one.',
+  jobLimit: 'You’re using all 3 free jobs. Go Pro, or delete one to free a slot.',
+  lockedJob: 'The free plan edits your 3 newest jobs. Pro unlocks them all.',
+  actuals: 'Pro compares each cost with your estimate.',
+  insights: 'Pro shows your real profit, month by month.',
+  reminders: 'Pro reminds you to follow up a quote.',
+  csvExport: 'Pro exports every job to a spreadsheet.',
+};
+
+export type PaywallReason = keyof typeof PAYWALL_MESSAGES;
+
+export function parsePaywallReason(param: LinkParam): PaywallReason {
+  const reasons = Object.keys(PAYWALL_MESSAGES) as PaywallReason[];
+  return reasons.find((reason) => reason === param) ?? 'general';
+}
+
+export function openPaywall(reason: PaywallReason): void {
+  router.navigate(`/paywall?reason=${reason}`);
+}

@@ -1,0 +1,34 @@
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, type ReactElement } from 'react';
+
+import { Button } from '../ui/button';
+import { EmptyState } from '../ui/empty-state';
+import { Screen } from '../ui/screen';
+import { ScreenBody } from '../ui/screen-body';
+
+import { useServices } from '@/services/services-context';
+
+/** Replaces the one screen that threw while rendering. */
+export function ScreenError({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { logger, application } = useServices();
+  useEffect(() => {
+    logger.logError('renderScreen', error);
+    application.hideSplashScreen();
+  }, [error, logger, application]);
+
+  return (
+    <Screen>
+      <ScreenBody>
+        <EmptyState
+          icon={TriangleAlert}
+          title="This screen could not open"
+          message="Everything you saved is still on your phone."
+        >
+          <Button label="Try again" onPress={retry} />
+          {router.canGoBack() && <Button variant="link" label="Go back" onPress={router.back} />}
+        </EmptyState>
+      </ScreenBody>
+    </Screen>
+  );
+}

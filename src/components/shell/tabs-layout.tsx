@@ -1,0 +1,18 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { TabBar } from './tab-bar';
+
+export function TabsLayout(): ReactElement {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="clients" />
+      <Tabs.Screen name="insights" />
+      <Tabs.Screen name="settings" />
+    </Tabs>
+  );
+}
