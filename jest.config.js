@@ -1,4 +1,5 @@
-const ES_MODULE_PACKAGES = ['immer', 'react-redux', '@reduxjs', 'standard-navigation'];
+/** ES modules, and the sheet, whose worklets need the Babel plugin. */
+const TRANSFORMED_PACKAGES = ['immer', 'react-redux', '@reduxjs', 'standard-navigation', '@gorhom'];
 
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
@@ -13,11 +14,13 @@ function createProject(platform) {
     ],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
+      // The entry that Metro uses. The CommonJS build's worklets capture all of react-native.
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      pattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
     ),
   };
 }

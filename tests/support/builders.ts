@@ -1,3 +1,5 @@
+import { buildQuoteDocument } from '@/lib/quote/build-quote-document';
+
 const CREATED_AT = '2027-01-04T09:00:00.000Z';
 
 let lineCount = 0;
@@ -58,6 +60,19 @@ export function buildJob(overrides = {}) {
     updatedAt: CREATED_AT,
     ...overrides,
   };
+}
+
+/** A job that was sent on 4 January 2027, with its stored quote. `status` may be a later one. */
+export function buildSentJob(overrides = {}) {
+  const job = buildJob({ status: 'sent', sentAt: CREATED_AT, isPriceFixed: true, ...overrides });
+  const quote = buildQuoteDocument({
+    job,
+    client: buildClient(),
+    business: buildBusinessProfile(),
+    issuedOn: '2027-01-04',
+    revision: 1,
+  });
+  return { ...job, quoteRevisions: [{ layout: job.quoteLayout, createdAt: CREATED_AT, quote }] };
 }
 
 /** Builds `jobCount` jobs, oldest first: `job-1` is "Job 1" with reference Q-0001. */

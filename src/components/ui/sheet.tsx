@@ -36,7 +36,7 @@ export function Sheet({ controller, title, children, hasList = false }: SheetPro
   const insets = useSafeAreaInsets();
   const requestConfirmation = useConfirmation();
   const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
+  const [isOnScreen, setIsOnScreen] = useState(false);
   const [hasChanges, setHasChanges] = useState(false);
 
   const requestClose = useCallback(async () => {
@@ -48,14 +48,15 @@ export function Sheet({ controller, title, children, hasList = false }: SheetPro
     [requestClose],
   );
 
-  useHiddenBackground(isOpen);
+  useHiddenBackground(isOpen || isOnScreen);
   useBackHandler(isOpen, requestClose);
   useEffect(() => {
-    // Dismissing a modal that is not presented stops the library from presenting it again.
     if (isOpen) modalRef.current?.present();
-    else if (isPresentedRef.current) modalRef.current?.dismiss();
-    isPresentedRef.current = isOpen;
   }, [isOpen]);
+  useEffect(() => {
+    // The library hangs when it is dismissed before its opening animation has started.
+    if (!isOpen && isOnScreen) modalRef.current?.dismiss();
+  }, [isOpen, isOnScreen]);
 
   const content = (
     <SheetContext value={setHasChanges}>
@@ -92,8 +93,10 @@ export function Sheet({ controller, title, children, hasList = false }: SheetPro
       keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"
       android_keyboardInputMode="adjustPan"
+      onAnimate={(_fromIndex, toIndex) => toIndex >= 0 && setIsOnScreen(true)}
+      onChange={(index) => index >= 0 && setIsOnScreen(true)}
       onDismiss={() => {
-        isPresentedRef.current = false;
+        setIsOnScreen(false);
         handleDismiss();
       }}
     >
