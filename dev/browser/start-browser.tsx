@@ -8,6 +8,7 @@ import { startScenario } from '../scenario/start-scenario';
 import { createBrowserServices } from './browser-services';
 import { DesktopFrame } from './desktop-frame';
 import { createBrowserDocuments } from './documents';
+import { simulateFontScale } from './font-scale';
 import './preview.css';
 
 const MIN_DESKTOP_WIDTH = 820;
@@ -22,6 +23,7 @@ export async function startBrowser(): Promise<ReactNode> {
   const { files, printer, sharedFiles } = createBrowserDocuments();
   const platform = await createBrowserServices({ files, printer });
   const { services, controller } = await startScenario(platform);
+  simulateFontScale(Number(controller.getScenario().fontScale));
   window.preview = { controller, sharedFiles };
 
   return (

@@ -26,6 +26,7 @@ const LABELS = {
     refuse: 'Refuse',
     unavailable: 'Unavailable',
   },
+  fontScale: { '1': 'Normal', '1.5': 'Large', '2': 'Largest' },
   notificationPermission: { undetermined: 'Not asked', granted: 'Granted', denied: 'Denied' },
   notificationPromptResponse: { granted: 'Allow', denied: 'Deny' },
   notificationFault: { none: 'Works', schedulingFails: 'Fails' },
@@ -95,8 +96,14 @@ export function ScenarioSettings({ controller }: { controller: ScenarioControlle
         value={scenario.fileFault}
         onSelect={(fileFault) => updateScenario({ fileFault })}
       />
-      {controller.simulatesNotificationPermission && (
+      {controller.isBrowser && (
         <>
+          <OptionSection
+            title="Text size"
+            labels={LABELS.fontScale}
+            value={scenario.fontScale}
+            onSelect={(fontScale) => restartWith({ fontScale })}
+          />
           <OptionSection
             title="Notification permission"
             labels={LABELS.notificationPermission}

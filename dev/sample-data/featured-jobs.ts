@@ -65,7 +65,7 @@ export const FLAT_4_BATHROOM: SampleJob = {
   createdDaysAgo: 7,
   statusChangeDaysAgo: [6],
   deadlineInDays: 33,
-  reminder: { inDays: -0.05, message: 'Follow up Fenwick Lettings', done: false },
+  reminder: { inDays: -0.05, message: '', done: false },
   overrides: { depositPct: 30 },
 };
 

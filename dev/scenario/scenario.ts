@@ -23,6 +23,8 @@ export interface Scenario {
   notificationFault: 'none' | 'schedulingFails';
   storageFault: StorageFault;
   fileFault: FileFault;
+  /** Simulates the phone's text size in the browser, from the next launch. */
+  fontScale: '1' | '1.5' | '2';
   /** Added to the system time. */
   clockOffsetMs: number;
   /** Replaces all stored data at the next launch, and then reverts to null. */
@@ -37,6 +39,7 @@ export const DEFAULT_SCENARIO: Scenario = {
   notificationFault: 'none',
   storageFault: 'none',
   fileFault: 'none',
+  fontScale: '1',
   clockOffsetMs: 0,
   sampleData: null,
 };

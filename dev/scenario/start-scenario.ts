@@ -20,7 +20,7 @@ export type PlatformServices = Omit<Services, 'analytics' | 'billing' | 'notific
 };
 
 export interface ScenarioController extends ScenarioStore {
-  simulatesNotificationPermission: boolean;
+  isBrowser: boolean;
   restartApp(): Promise<void>;
   simulateNotificationTap(jobId: string): void;
   simulateSearchRequest(href: string): void;
@@ -80,7 +80,7 @@ export async function startScenario(
       // The app reads the plan, the permission and the date when it returns to the foreground.
       foregroundChanges.emit(true);
     },
-    simulatesNotificationPermission: platform.notifications === undefined,
+    isBrowser: platform.notifications === undefined,
     restartApp: application.reloadApp,
     simulateNotificationTap: notificationTaps.emit,
     simulateSearchRequest: searchRequests.emit,

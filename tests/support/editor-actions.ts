@@ -15,7 +15,7 @@ export async function addCost(buttonName, fields) {
 
 export async function submitCost(fields) {
   for (const [label, text] of Object.entries(fields)) typeText(label, text);
-  await press(/^Add \W/);
+  await press(/^Add [£\d]/);
 }
 
 /** Enters 10 h at 50, materials 300, overhead 100 and other 100, at a margin of 25 %. */

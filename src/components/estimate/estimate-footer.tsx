@@ -48,11 +48,12 @@ export function EstimateFooter({
   const { locale } = useServices();
   const formatAmount = useMoneyFormatter(currency);
   const { label, color } = getProfitStyle(estimate?.profit);
+  const marginPct = estimate?.marginPct ?? null;
   return (
     <View style={styles.footer}>
       <View style={styles.amounts}>
         <FooterAmount
-          label={`${label}, ${formatPercent(estimate?.marginPct ?? null, locale)}`}
+          label={marginPct === null ? label : `${label}, ${formatPercent(marginPct, locale)}`}
           amount={formatAmount(estimate?.profit)}
           color={color}
         />

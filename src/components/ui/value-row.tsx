@@ -13,7 +13,7 @@ interface ValueRowProps {
   value: string;
   valueColor?: ColorName;
   placeholder: string;
-  /** Shows the value in the regular weight, for a passage of text. */
+  /** Shows the start of a passage of text, in the regular weight. */
   isLongText?: boolean;
   error?: string;
   onPress?: () => void;
@@ -40,7 +40,7 @@ export function ValueRow({
           variant={isLongText && value ? 'body' : 'bodyStrong'}
           color={value ? valueColor : placeholderColor}
           align="right"
-          numberOfLines={2}
+          numberOfLines={isLongText ? 1 : 2}
         >
           {value || placeholder}
         </Text>

@@ -1,4 +1,4 @@
-const TARGET_INTERVAL_COUNT = 3;
+const TARGET_INTERVAL_COUNT = 4;
 const ROUND_MULTIPLIERS = [1, 2, 5, 10];
 
 export interface ChartScale {

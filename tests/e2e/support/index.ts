@@ -1,3 +1,4 @@
+export * from './actions';
 export * from './pdf';
 export * from './preview';
 export * from './test';
