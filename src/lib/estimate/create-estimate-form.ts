@@ -3,11 +3,11 @@ import type { Client } from '../clients/client';
 import { filterByPhase } from '../jobs/cost-line';
 import type { Job } from '../jobs/job';
 import type { DeviceLocale } from '../locale/device-locale';
-import { formatMoney } from '../money/format-money';
 import { formatDecimalInput } from '../numbers/format-number';
 import { calculateEstimate } from '../pricing/estimate';
 
 import type { ClientEntry, EstimateForm } from './estimate-form';
+import { formatPriceInput } from './format-price-input';
 
 interface NewFormContext {
   locale: DeviceLocale;
@@ -76,7 +76,7 @@ export function createFormFromJob(job: Job, client: Client, locale: DeviceLocale
     costLines: filterByPhase(job.costLines, 'estimate'),
     marginText: formatDecimalInput(job.targetMarginPct, separator),
     priceEntry: job.isPriceFixed
-      ? { source: 'price', text: formatMoney(job.chosenPrice, job.currency, locale) }
+      ? { source: 'price', text: formatPriceInput(job.chosenPrice, job.currency, locale) }
       : { source: 'suggested' },
     taxRateText: formatDecimalInput(job.taxRatePct, separator),
     depositText: job.depositPct === null ? '' : formatDecimalInput(job.depositPct, separator),
