@@ -1,4 +1,5 @@
 import type { Client } from '../clients/client';
+import { isClientChanged } from '../clients/resolve-client';
 import type { Timestamp } from '../field-schemas';
 import { isSameValue } from '../is-same-value';
 import { filterByPhase } from '../jobs/cost-line';
@@ -22,8 +23,7 @@ export function isSentQuoteChanged(job: Job, client: Client, values: EstimateVal
   if (job.status === 'draft') return false;
   return (
     ESTIMATE_FIELDS.some((field) => job[field] !== values[field]) ||
-    values.client.id !== client.id ||
-    values.client.contact !== client.contact ||
+    isClientChanged(values.client, client) ||
     !isSameValue(filterByPhase(job.costLines, 'estimate'), values.costLines)
   );
 }

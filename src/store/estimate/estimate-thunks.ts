@@ -52,8 +52,9 @@ function buildEstimateChanges(
 ): DatabaseChanges {
   requireCostLineLimit(values.costLines);
   const { clients, savedCosts, nextQuoteNumber } = selectDatabase(state);
-  const client = resolveClient(values.client, clients, { newId: createId(), now });
   const previousJob = selectJob(state, values.id);
+  const currentClientId = previousJob?.clientId;
+  const client = resolveClient(values.client, clients, { currentClientId, newId: createId(), now });
   const job = (previousJob ? buildEditedJob : buildNewJob)(state, values, client.id, now);
   return {
     nextQuoteNumber: previousJob ? nextQuoteNumber : nextQuoteNumber + 1,
