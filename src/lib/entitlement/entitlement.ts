@@ -21,3 +21,18 @@ export function isProActive({ isPro, expiresAt }: Entitlement, now: Timestamp): 
   if (expiresAt === null) return isPro;
   return isPro && Date.parse(now) <= Date.parse(expiresAt) + GRACE_PERIOD_MS;
 }
+
+/** Returns the entitlement to cache after billing has reported a status as of `checkedAt`. */
+export function applySubscriptionStatus(
+  cachedEntitlement: Entitlement,
+  { isPro, expiresAt }: Pick<Entitlement, 'isPro' | 'expiresAt'>,
+  checkedAt: Timestamp,
+): Entitlement {
+  if (!isPro) {
+    // Billing may forget a lapsed subscription; the date still explains why jobs are locked.
+    return { isPro, expiresAt: expiresAt ?? cachedEntitlement.expiresAt, lastCheckedAt: checkedAt };
+  }
+  // While it retries a payment, billing reports Pro past `expiresAt`, and its answer is final.
+  const isPastExpiry = expiresAt !== null && expiresAt < checkedAt;
+  return { isPro, expiresAt: isPastExpiry ? checkedAt : expiresAt, lastCheckedAt: checkedAt };
+}

@@ -4,29 +4,32 @@ import type { AppThunk } from '../store-types';
 
 import { selectEntitlement } from './entitlement-selectors';
 
+import { applySubscriptionStatus } from '@/lib/entitlement/entitlement';
 import type { SubscriptionStatus } from '@/services/billing';
 
-function cacheEntitlement({ isPro, expiresAt }: SubscriptionStatus): AppThunk<Promise<void>> {
+function cacheEntitlement(status: SubscriptionStatus): AppThunk<Promise<void>> {
   return commitChanges((state, now) => ({
-    entitlement: {
-      isPro,
-      // Billing may forget a lapsed subscription; the date still explains why jobs are locked.
-      expiresAt: isPro ? expiresAt : (expiresAt ?? selectEntitlement(state).expiresAt),
-      lastCheckedAt: now,
-    },
+    entitlement: applySubscriptionStatus(selectEntitlement(state), status, now),
   }));
 }
 
 /** A failed check is logged and leaves the cached entitlement in force. */
 export function refreshEntitlement(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { billing, logger }) => {
-    const cachedEntitlement = selectEntitlement(getState());
+  return async (dispatch, getState, { billing, clock, logger }) => {
+    const initialEntitlement = selectEntitlement(getState());
+    const startedAt = clock.getCurrentTime().toISOString();
     try {
       const status = await billing.getEntitlement();
-      // A purchase that finished during a slow check is newer than the check's result.
-      if (selectEntitlement(getState()) === cachedEntitlement) {
-        await dispatch(cacheEntitlement(status));
-      }
+      await dispatch(
+        commitChanges((state) => {
+          const entitlement = selectEntitlement(state);
+          // A purchase or a later check that landed in the meantime is newer than `status`.
+          const isSuperseded =
+            entitlement !== initialEntitlement && (entitlement.lastCheckedAt ?? '') >= startedAt;
+          if (isSuperseded) return {};
+          return { entitlement: applySubscriptionStatus(entitlement, status, startedAt) };
+        }),
+      );
     } catch (error) {
       logger.logError('refreshEntitlement', error);
     }
