@@ -1,11 +1,11 @@
-import type { JobReminder } from '@/lib/reminders/reminders';
-import type { ScheduledNotification } from '@/services/notifications';
-
 import { selectJobClient } from '../clients/client-selectors';
 import { setNotificationPermission } from '../session/session-slice';
 import type { AppThunk, RootState } from '../store-types';
 
 import { selectPendingReminders } from './reminder-selectors';
+
+import type { JobReminder } from '@/lib/reminders/reminders';
+import type { ScheduledNotification } from '@/services/notifications';
 
 /** iOS keeps 64 pending notifications. Later ones are scheduled as earlier ones fire. */
 const MAX_SCHEDULED_COUNT = 60;
@@ -44,16 +44,18 @@ export function reconcileNotifications(): AppThunk<Promise<void>> {
       const now = clock.getCurrentTime().toISOString();
       const pendingReminders = selectPendingReminders(state);
       // A due reminder keeps its notification, because Android may deliver it late.
-      const dueIds = pendingReminders
-        .filter(({ reminder }) => reminder.fireAt <= now)
-        .map(({ reminder }) => reminder.id);
+      const dueReminders = pendingReminders
+        .map(({ reminder }) => reminder)
+        .filter(({ fireAt }) => fireAt <= now);
       const expected = pendingReminders
-        .slice(dueIds.length, dueIds.length + MAX_SCHEDULED_COUNT)
+        .slice(dueReminders.length, dueReminders.length + MAX_SCHEDULED_COUNT)
         .map((jobReminder) => buildNotification(state, jobReminder));
-      const retainedIds = new Set([...dueIds, ...expected.map(({ id }) => id)]);
+      const fireAtById = new Map(
+        [...dueReminders, ...expected].map(({ id, fireAt }) => [id, fireAt]),
+      );
 
-      for (const { id } of scheduled) {
-        if (!retainedIds.has(id)) await notifications.cancelNotification(id);
+      for (const { id, fireAt } of scheduled) {
+        if (fireAtById.get(id) !== fireAt) await notifications.cancelNotification(id);
       }
       if (permission !== 'granted') return;
       for (const notification of expected) {
