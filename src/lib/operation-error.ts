@@ -11,7 +11,6 @@ const USER_MESSAGES = {
   tooManyCostLines: 'A job can have up to 500 costs. Remove one to add another.',
   clientNotFound: 'This client has been deleted.',
   clientHasJobs: 'Delete this client’s jobs first.',
-  quoteNumberUsed: 'That quote number has already been used.',
   notificationFailed: 'Your phone could not schedule the reminder. Try again.',
   imageUnreadable: 'That file is not an image this phone can read. Choose a PNG or JPEG.',
   imageTooLarge: 'That image is over 50 MB. Choose a smaller one.',

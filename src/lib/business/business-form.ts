@@ -79,7 +79,9 @@ function parseNextQuoteNumber(
   separator: DecimalSeparator,
   minQuoteNumber: number,
 ): FieldResult<number> {
-  const result = parseNumberField(text.replace(/^\s*Q-?/i, ''), QUOTE_NUMBER_RULE, separator);
+  // Saving jobs can take the counter past the limit, and its current value must stay valid.
+  const rule = { ...QUOTE_NUMBER_RULE, max: Math.max(QUOTE_NUMBER_RULE.max, minQuoteNumber) };
+  const result = parseNumberField(text.replace(/^\s*Q-?/i, ''), rule, separator);
   if ('error' in result || result.value >= minQuoteNumber) return result;
   return { error: `Use ${minQuoteNumber} or higher, so that no number is used twice` };
 }

@@ -5,11 +5,11 @@ import type { AppThunk } from '../store-types';
 import { selectEditableDraftsNotIn } from './business-selectors';
 
 import type { BusinessValues } from '@/lib/business/business-form';
-import type { Logo } from '@/lib/business/logo';
-import type { Database } from '@/lib/database/database';
+import { findUnusedLogoIds } from '@/lib/business/unused-logos';
+import { findRecord, type Database } from '@/lib/database/database';
+import type { UnsavedEstimate } from '@/lib/estimate/estimate-form';
 import type { Timestamp } from '@/lib/field-schemas';
 import type { Job } from '@/lib/jobs/job';
-import { OperationError } from '@/lib/operation-error';
 import { calculateEstimate } from '@/lib/pricing/estimate';
 
 /** Keeps the amounts and rounds the price to the minor unit of `currency`. */
@@ -19,14 +19,15 @@ function relabelCurrency(job: Job, currency: string, now: Timestamp): Job {
   return { ...job, currency, chosenPrice, updatedAt: now };
 }
 
-function findUnusedLogoIds({ logos, jobs }: Database, currentLogo: Logo | null): string[] {
-  const otherLogoIds = Object.keys(logos).filter((id) => id !== currentLogo?.id);
-  return otherLogoIds.filter(
-    (id) =>
-      !Object.values(jobs).some((job) =>
-        job.quoteRevisions.some(({ quote }) => quote.logoId === id),
-      ),
-  );
+/** Continuing one of these forms must not bring back the previous currency. */
+function relabelUnsavedEstimates(
+  { unsavedEstimates }: Database,
+  jobs: Job[],
+  currency: string,
+): UnsavedEstimate[] {
+  return jobs
+    .flatMap((job) => findRecord(unsavedEstimates, job.id) ?? [])
+    .map((estimate) => ({ ...estimate, form: { ...estimate.form, currency } }));
 }
 
 /** Creates or updates the profile. The first save also completes setup. */
@@ -38,32 +39,30 @@ export function saveBusiness(
     dispatch(
       commitChanges((state, now) => {
         const database = selectDatabase(state);
-        const { business, prefs, logos } = database;
-        if (nextQuoteNumber < database.nextQuoteNumber) {
-          const detail = `${nextQuoteNumber} is below ${database.nextQuoteNumber}`;
-          throw new OperationError('quoteNumberUsed', detail);
-        }
-
+        const { business, prefs, logos, jobs } = database;
         const storedLogo = Object.values(logos).find(({ dataUri }) => dataUri === logoDataUri);
         const logo = logoDataUri
           ? (storedLogo ?? { id: createId(), dataUri: logoDataUri, updatedAt: now })
           : null;
+        const logoId = logo?.id ?? null;
         const { currency } = profileFields;
         const drafts = appliesCurrencyToDrafts ? selectEditableDraftsNotIn(state, currency) : [];
         return {
-          nextQuoteNumber,
+          // A job saved while the form was open has moved the counter past the form's value.
+          nextQuoteNumber: Math.max(nextQuoteNumber, database.nextQuoteNumber),
           business: {
             ...profileFields,
             id: business?.id ?? createId(),
-            logoId: logo?.id ?? null,
+            logoId,
             updatedAt: now,
           },
           prefs: prefs.onboarded ? prefs : { ...prefs, onboarded: true },
           upserts: {
             logos: logo ? [logo] : [],
             jobs: drafts.map((job) => relabelCurrency(job, currency, now)),
+            unsavedEstimates: relabelUnsavedEstimates(database, drafts, currency),
           },
-          deletedIds: { logos: findUnusedLogoIds(database, logo) },
+          deletedIds: { logos: findUnusedLogoIds(logos, Object.values(jobs), logoId) },
         };
       }),
     );

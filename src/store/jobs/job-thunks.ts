@@ -1,12 +1,14 @@
-import type { Timestamp } from '@/lib/field-schemas';
-import type { Job } from '@/lib/jobs/job';
-
 import { trackEvent } from '../analytics/track-event';
+import { selectDatabase } from '../database/database-selectors';
 import { commitChanges } from '../database/database-thunks';
 import type { AppThunk, RootState } from '../store-types';
 
 import { requireEditableJob } from './job-guards';
 import { selectJobCount } from './job-selectors';
+
+import { findUnusedLogoIds } from '@/lib/business/unused-logos';
+import type { Timestamp } from '@/lib/field-schemas';
+import type { Job } from '@/lib/jobs/job';
 
 /** Commits the result of `updateFields`, unless the job is missing or locked. */
 export function updateJob(
@@ -30,7 +32,12 @@ export function updateJobDetails(
 export function deleteJob(jobId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     await dispatch(
-      commitChanges(() => ({ deletedIds: { jobs: [jobId], unsavedEstimates: [jobId] } })),
+      commitChanges((state) => {
+        const { business, jobs, logos } = selectDatabase(state);
+        const otherJobs = Object.values(jobs).filter(({ id }) => id !== jobId);
+        const logoIds = findUnusedLogoIds(logos, otherJobs, business?.logoId ?? null);
+        return { deletedIds: { jobs: [jobId], unsavedEstimates: [jobId], logos: logoIds } };
+      }),
     );
     dispatch(trackEvent('jobDeleted', { jobsCount: selectJobCount(getState()) }));
   };
