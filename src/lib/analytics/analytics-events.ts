@@ -1,6 +1,3 @@
-import type { JobStatus } from '../jobs/job';
-import type { QuoteLayout } from '../quote/quote-document';
-
 /** Route patterns, which contain no id and no query string. */
 const SCREEN_NAMES = [
   '/',
@@ -25,13 +22,13 @@ export type ScreenName = (typeof SCREEN_NAMES)[number];
 
 type NoProps = Record<string, never>;
 
-/** The closed set of events. No property type admits free text or an amount. */
+/** The closed set of events. A property is a screen name or a count, never job data. */
 export interface AnalyticsEvents {
   screenViewed: { screen: ScreenName };
   jobCreated: { jobsCount: number; costLineCount: number };
   jobDeleted: { jobsCount: number };
-  jobStatusChanged: { status: JobStatus };
-  quoteShared: { layout: QuoteLayout };
+  jobStatusChanged: NoProps;
+  quoteShared: NoProps;
   actualsRecorded: { costLineCount: number };
   reminderSet: NoProps;
   csvExported: { jobsCount: number };

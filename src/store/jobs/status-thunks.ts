@@ -25,7 +25,7 @@ export function changeJobStatus(jobId: string, status: JobStatus): AppThunk<Prom
         return status === 'draft' ? { ...fields, sentAt: null } : fields;
       }),
     );
-    dispatch(trackEvent('jobStatusChanged', { status }));
+    dispatch(trackEvent('jobStatusChanged', {}));
   };
 }
 

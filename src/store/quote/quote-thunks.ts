@@ -1,15 +1,16 @@
-import { getPaperSize } from '@/lib/business/region-defaults';
-import type { QuoteDocument, QuoteLayout } from '@/lib/quote/quote-document';
-import { buildQuoteFileName } from '@/lib/quote/quote-file-name';
-import { recordSentQuote } from '@/lib/quote/quote-revisions';
-
 import { trackEvent } from '../analytics/track-event';
 import { commitChanges } from '../database/database-thunks';
 import { requireEditableJob, requireJob } from '../jobs/job-guards';
 import { selectPrefs } from '../prefs/prefs-selectors';
 import type { AppThunk } from '../store-types';
 
-import { selectQuoteHtml } from './quote-selectors';
+import { selectCurrentQuote, selectQuoteHtml } from './quote-selectors';
+
+import { getPaperSize } from '@/lib/business/region-defaults';
+import { isSameValue } from '@/lib/is-same-value';
+import type { QuoteDocument, QuoteLayout } from '@/lib/quote/quote-document';
+import { buildQuoteFileName } from '@/lib/quote/quote-file-name';
+import { recordSentQuote } from '@/lib/quote/quote-revisions';
 
 /** The layout also becomes the default for the next job. */
 export function setQuoteLayout(jobId: string, quoteLayout: QuoteLayout): AppThunk<Promise<void>> {
@@ -27,7 +28,10 @@ function recordNewRevision(jobId: string, quote: QuoteDocument): AppThunk<Promis
   return commitChanges((state, now) => {
     const job = requireJob(state, jobId);
     if (job.status === 'draft' || quote.revision <= job.quoteRevisions.length) return {};
-    return { upserts: { jobs: [{ ...recordSentQuote(job, quote, now), updatedAt: now }] } };
+    // The job may have changed while the PDF was rendering, or before a retry.
+    const hasUnsharedChanges = !isSameValue(quote, selectCurrentQuote(state, job));
+    const sentJob = { ...recordSentQuote(job, quote, now), hasUnsharedChanges, updatedAt: now };
+    return { upserts: { jobs: [sentJob] } };
   });
 }
 
@@ -37,7 +41,7 @@ export function shareQuote(jobId: string, quote: QuoteDocument): AppThunk<Promis
     const html = selectQuoteHtml(getState(), quote, locale);
     const uri = await printer.createPdf(html, getPaperSize(locale), buildQuoteFileName(quote));
     await dispatch(recordNewRevision(jobId, quote));
-    dispatch(trackEvent('quoteShared', { layout: requireJob(getState(), jobId).quoteLayout }));
+    dispatch(trackEvent('quoteShared', {}));
     await files.shareFile(uri, 'pdf');
   };
 }
