@@ -17,6 +17,7 @@ test.each([
   ['2 days at £300.00', { kind: 'labour', quantity: 2, unit: 'day', unitCost: 300 }],
   ['18.5 m² at £24.99', { quantity: 18.5, unit: 'm²', unitCost: 24.99 }],
   ['1 at £300.00', { unitCost: 300 }],
+  ['1 at £90.00', { kind: 'labour', unit: '', unitCost: 90 }],
 ])('describes a line as %s', (expected, overrides) => {
   expect(describeCostLine(buildCostLine(overrides), 'GBP', UK_LOCALE)).toBe(expected);
 });

@@ -22,7 +22,8 @@ export function getCostLineTitle({
 
 /** Returns the unit in full, such as "hours", "day" or "m²". */
 export function getUnitLabel({ kind, quantity, unit }: UnitFields): string {
-  if (kind !== 'labour') return unit;
+  // A labour allowance is a lump sum and has no unit.
+  if (kind !== 'labour' || unit === '') return unit;
   const singular = unit === 'day' ? 'day' : 'hour';
   return quantity === 1 ? singular : `${singular}s`;
 }
@@ -33,7 +34,7 @@ export function describeCostLine(
   currency: string,
   locale: DeviceLocale,
 ): string {
-  const unit = line.kind === 'labour' && line.unit !== 'day' ? 'h' : getUnitLabel(line);
+  const unit = line.kind === 'labour' && line.unit === 'hour' ? 'h' : getUnitLabel(line);
   const quantity = `${formatQuantity(line.quantity, locale)} ${unit}`.trim();
   return `${quantity} at ${formatUnitCost(line.unitCost, currency, locale)}`;
 }

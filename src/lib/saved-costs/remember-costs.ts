@@ -1,6 +1,7 @@
 import type { Collection } from '../database/database';
 import { filterByPhase, type CostLine } from '../jobs/cost-line';
 import type { Job } from '../jobs/job';
+import { normalizeSearchText } from '../search/search-text';
 
 import type { SavedCost } from './saved-cost';
 import { getCostSearchText } from './saved-cost-search';
@@ -9,7 +10,7 @@ type CostIdentity = Pick<CostLine, 'kind' | 'unit' | 'description'>;
 
 /** Two costs are the same item when these fields match, ignoring case and accents. */
 function getCostKey(cost: CostIdentity): string {
-  return `${cost.kind}\n${cost.unit}\n${getCostSearchText(cost)}`;
+  return `${cost.kind}\n${normalizeSearchText(cost.unit)}\n${getCostSearchText(cost)}`;
 }
 
 function indexLines(job: Job | undefined): Map<string, CostLine> {
