@@ -4,6 +4,17 @@ textarea {
   outline: none;
 }
 
+/* A multiline input grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+/* A hidden toast sits off screen, and must not make the page itself scrollable. */
+#root {
+  position: relative;
+  overflow: clip;
+}
+
 /* Phones overlay their scroll indicators instead of reserving width for them. */
 * {
   scrollbar-width: none;

@@ -64,3 +64,13 @@ export function typeText(label, text) {
 export function getPreviewHtml() {
   return screen.getByLabelText('Quote preview').props.html;
 }
+
+/** Presses a button twice within one frame. */
+export async function doubleTap(name) {
+  const [button] = screen.getAllByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await waitUntilIdle();
+}

@@ -9,6 +9,7 @@ import { useOperation } from '../common/use-operation';
 import { CostLineList } from '../costs/cost-line-list';
 import { CostLineSheet } from '../costs/cost-line-sheet';
 import { useCostLineSheet } from '../costs/use-cost-line-sheet';
+import { useLabourRate } from '../costs/use-labour-rate';
 import { LockedJobNotice } from '../paywall/locked-job-notice';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -25,10 +26,8 @@ import { UnrecordedKinds } from './unrecorded-kinds';
 import { getJobOutcome } from '@/lib/insights/job-outcome';
 import { getCostLineTitle } from '@/lib/jobs/cost-labels';
 import { filterByPhase, type CostLine } from '@/lib/jobs/cost-line';
-import { getLabourRate } from '@/lib/jobs/cost-line-form';
 import type { Job } from '@/lib/jobs/job';
 import { canRecordActuals } from '@/lib/jobs/job-status';
-import { selectBusiness } from '@/store/business/business-selectors';
 import { selectIsJobLocked, selectIsPro } from '@/store/entitlement/entitlement-selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { removeActualLine, saveActualLine } from '@/store/jobs/actuals-thunks';
@@ -37,7 +36,7 @@ export function ActualsScreen({ job }: { job: Job }): ReactElement {
   const dispatch = useAppDispatch();
   const isPro = useAppSelector(selectIsPro);
   const isLocked = useAppSelector((state) => selectIsJobLocked(state, job.id));
-  const { defaultLabourRate } = useAppSelector(selectBusiness);
+  const labourRate = useLabourRate(job.costLines, job.currency);
   const formatAmount = useMoneyFormatter(job.currency);
   const costSheet = useCostLineSheet();
 
@@ -107,7 +106,7 @@ export function ActualsScreen({ job }: { job: Job }): ReactElement {
         controller={costSheet}
         phase="actual"
         currency={currency}
-        labourRate={getLabourRate(job.costLines, defaultLabourRate)}
+        labourRate={labourRate}
         onSave={saveLine}
         onRemove={removeLine.run}
       />

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { showToast } from '../ui/toast';
 
@@ -27,12 +27,18 @@ export function useOperation<Args extends unknown[] = []>(
   // State alone would miss a second tap that arrives before the next render.
   const isPendingRef = useRef(false);
 
+  // Retry must act on what the screen shows then, not on what it showed at the failure.
+  const performRef = useRef(perform);
+  useEffect(() => {
+    performRef.current = perform;
+  });
+
   async function runOperation(...args: Args): Promise<void> {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
     setIsPending(true);
     try {
-      await perform(...args);
+      await performRef.current(...args);
     } catch (error) {
       logger.logError(failureTitle, error);
       haptics.playFeedback('error');

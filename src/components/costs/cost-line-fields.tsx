@@ -1,20 +1,23 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
 import { MoneyField } from '../common/money-field';
 import type { FormController } from '../common/use-form';
-import { ChipGroup, type ChipOption } from '../ui/chip-group';
+import { ChipGroup } from '../ui/chip-group';
 import { Columns } from '../ui/columns';
 import { FieldMessage } from '../ui/field-message';
 import { DECIMAL_INPUT_PROPS } from '../ui/input-box';
+import { SelectField } from '../ui/select-field';
 import { NEXT_FIELD_PROPS, TextField } from '../ui/text-field';
 
 import { CostSuggestions } from './cost-suggestions';
 
 import { COST_KIND_LABELS } from '@/lib/jobs/cost-labels';
-import { COST_KINDS, type CostKind, type LabourUnit } from '@/lib/jobs/cost-line';
+import { COST_KINDS, type CostKind } from '@/lib/jobs/cost-line';
 import {
   changeLineKind,
+  createBlankLineForm,
   formatUnitCostInput,
   isTimedLabour,
   type CostLineForm,
@@ -27,11 +30,6 @@ const KIND_OPTIONS = COST_KINDS.map((kind) => ({
   value: kind,
   label: kind === 'other' ? 'Other' : COST_KIND_LABELS[kind].singular,
 }));
-
-const LABOUR_UNIT_OPTIONS: ChipOption<LabourUnit>[] = [
-  { value: 'hour', label: 'By the hour' },
-  { value: 'day', label: 'By the day' },
-];
 
 const DESCRIPTION_EXAMPLES: Record<CostKind, string> = {
   labour: 'Such as “Strip out and fit”',
@@ -65,6 +63,7 @@ interface CostLineFieldsProps {
   /** False for an allowance, which belongs to the kind that ran over. */
   canChangeKind: boolean;
   hasSuggestions: boolean;
+  onSubmit: () => void;
 }
 
 export function CostLineFields({
@@ -72,6 +71,7 @@ export function CostLineFields({
   context,
   canChangeKind,
   hasSuggestions,
+  onSubmit,
 }: CostLineFieldsProps): ReactElement {
   const quantityRef = useRef<TextInput>(null);
   const labels = getAmountLabels(form);
@@ -80,6 +80,15 @@ export function CostLineFields({
     const unitCostText = formatUnitCostInput(unitCost, context);
     setForm({ ...changeLineKind(form, kind, context), description, unit, unitCost: unitCostText });
     quantityRef.current?.focus();
+  }
+
+  /** A prefilled rate belongs to one unit, so it is cleared for the other. A typed rate stays. */
+  function toggleLabourUnit(): void {
+    const unit = form.unit === 'day' ? 'hour' : 'day';
+    const prefill = createBlankLineForm('labour', context);
+    const isRateTyped = form.unitCost !== '' && form.unitCost !== prefill.unitCost;
+    const prefilledRate = unit === prefill.unit ? prefill.unitCost : '';
+    setForm({ ...form, unit, unitCost: isRateTyped ? form.unitCost : prefilledRate });
   }
 
   return (
@@ -107,15 +116,7 @@ export function CostLineFields({
           onSelect={applySavedCost}
         />
       )}
-      {isTimedLabour(form) && (
-        <ChipGroup
-          label="Labour unit"
-          options={LABOUR_UNIT_OPTIONS}
-          value={form.unit}
-          onChange={getFieldProps('unit').onChangeText}
-        />
-      )}
-      <Columns minColumnWidth={80} gap={8}>
+      <Columns minColumnWidth={72} weights={[1, 1.15, 1.45]} gap={8}>
         <TextField
           ref={quantityRef}
           label={labels.quantity}
@@ -123,7 +124,14 @@ export function CostLineFields({
           {...NEXT_FIELD_PROPS}
           {...getFieldProps('quantity')}
         />
-        {form.kind !== 'labour' && (
+        {isTimedLabour(form) ? (
+          <SelectField
+            label="Unit"
+            icon={ArrowUpDown}
+            value={form.unit === 'day' ? 'Days' : 'Hours'}
+            onPress={toggleLabourUnit}
+          />
+        ) : (
           <TextField
             label="Unit"
             placeholder="m², kg"
@@ -136,6 +144,7 @@ export function CostLineFields({
         <MoneyField
           label={labels.unitCost}
           currency={context.currency}
+          onSubmitEditing={onSubmit}
           {...getFieldProps('unitCost')}
         />
       </Columns>

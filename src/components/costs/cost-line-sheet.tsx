@@ -87,6 +87,7 @@ function CostLineEditor({
         context={context}
         canChangeKind={!line?.isContingency}
         hasSuggestions={line === null}
+        onSubmit={() => save.run(false)}
       />
       <ButtonRow>
         {line ? (

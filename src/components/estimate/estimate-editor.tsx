@@ -10,6 +10,7 @@ import { AddCostButtons } from '../costs/add-cost-buttons';
 import { CostLineList } from '../costs/cost-line-list';
 import { CostLineSheet } from '../costs/cost-line-sheet';
 import { useCostLineSheet } from '../costs/use-cost-line-sheet';
+import { useLabourRate } from '../costs/use-labour-rate';
 import { useConfirmation } from '../ui/confirm-provider';
 import { ScreenBody, type ScreenScrollView } from '../ui/screen-body';
 import { Section } from '../ui/section';
@@ -27,16 +28,14 @@ import { useEstimateForm } from './use-estimate-form';
 import { isSentQuoteChanged } from '@/lib/estimate/apply-estimate';
 import type { EstimateForm } from '@/lib/estimate/estimate-form';
 import type { EstimateValues } from '@/lib/estimate/estimate-values';
-import { getLabourRate } from '@/lib/jobs/cost-line-form';
 import type { Job } from '@/lib/jobs/job';
 import { sumAmounts } from '@/lib/money/decimal';
 import { sumCostsByKind } from '@/lib/pricing/cost-totals';
 import { calculateClientTotal } from '@/lib/pricing/estimate';
 import { useServices } from '@/services/services-context';
-import { selectBusiness } from '@/store/business/business-selectors';
 import { selectJobClient } from '@/store/clients/client-selectors';
 import { discardUnsavedEstimate, saveEstimate } from '@/store/estimate/estimate-thunks';
-import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
+import { useAppDispatch, useAppStore } from '@/store/hooks';
 
 interface EstimateEditorProps {
   /** Omit for a new job. */
@@ -55,7 +54,6 @@ export function EstimateEditor({
   const store = useAppStore();
   const { haptics } = useServices();
   const requestConfirmation = useConfirmation();
-  const { defaultLabourRate } = useAppSelector(selectBusiness);
   const { form, hasChanges, priceResult, errors, validate, updateForm, saveLine, removeLine } =
     useEstimateForm(baselineForm, unsavedForm);
   const { jobId, costLines, currency } = form;
@@ -63,6 +61,7 @@ export function EstimateEditor({
   const formatAmount = useMoneyFormatter(currency);
   const costsByKind = useMemo(() => sumCostsByKind(costLines, 'estimate'), [costLines]);
   const estimatedCost = sumAmounts(Object.values(costsByKind));
+  const labourRate = useLabourRate(costLines, currency);
   const costSheet = useCostLineSheet();
   const scrollRef = useRef<ScreenScrollView>(null);
   const priceOffsetRef = useRef(0);
@@ -159,7 +158,7 @@ export function EstimateEditor({
         controller={costSheet}
         phase="estimate"
         currency={currency}
-        labourRate={getLabourRate(costLines, defaultLabourRate)}
+        labourRate={labourRate}
         onSave={saveLine}
         onRemove={removeLine}
       />

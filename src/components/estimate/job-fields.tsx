@@ -44,9 +44,11 @@ export function JobFields({ form, errors, onChange }: JobFieldsProps): ReactElem
           label="Job title"
           placeholder="Job title"
           autoFocus={form.title === ''}
+          multiline
+          submitBehavior="blurAndSubmit"
           returnKeyType={needsClient ? 'next' : 'done'}
           value={form.title}
-          onChangeText={(title) => onChange({ title })}
+          onChangeText={(title) => onChange({ title: title.replace(/[\r\n]+/g, ' ') })}
           onSubmitEditing={needsClient ? clientSheet.openSheet : undefined}
           style={[
             styles.title,
@@ -119,6 +121,7 @@ export function JobFields({ form, errors, onChange }: JobFieldsProps): ReactElem
 
 const styles = StyleSheet.create({
   title: {
+    paddingVertical: 10,
     borderBottomWidth: 1,
     fontFamily: TEXT_STYLES.headline.fontFamily,
     fontSize: TEXT_STYLES.headline.fontSize,

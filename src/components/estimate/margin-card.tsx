@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../ui/card';
@@ -33,6 +33,9 @@ export function MarginCard({
   const { locale } = useServices();
   const result = parseNumberField(marginText, MARGIN_RULE, locale.decimalSeparator);
   const marginPct = 'value' in result ? result.value : null;
+  // The ruler stays where it was while the typed margin is invalid.
+  const [rulerPct, setRulerPct] = useState(marginPct ?? 0);
+  if (marginPct !== null && marginPct !== rulerPct) setRulerPct(marginPct);
   const markupPct = marginPct === null ? null : convertMarginToMarkup(marginPct);
 
   return (
@@ -54,7 +57,7 @@ export function MarginCard({
           onChangeText={onMarginChange}
         />
       </View>
-      <MarginRuler marginPct={marginPct ?? 0} onChange={(pct) => onMarginChange(String(pct))} />
+      <MarginRuler marginPct={rulerPct} onChange={(pct) => onMarginChange(String(pct))} />
       <View accessible aria-label={`Suggested price, ${suggestedPrice}`}>
         <Text variant="label" color="textSecondary">
           Suggested price

@@ -9,6 +9,7 @@ import { createContingencyLine } from '@/lib/estimate/contingency';
 import { calculateOverrunHints, type OverrunHint } from '@/lib/insights/overrun-hints';
 import { COST_KIND_LABELS } from '@/lib/jobs/cost-labels';
 import type { CostLine } from '@/lib/jobs/cost-line';
+import { roundHalfUp } from '@/lib/money/decimal';
 import { formatRate } from '@/lib/numbers/format-number';
 import { useServices } from '@/services/services-context';
 import { useAppSelector } from '@/store/hooks';
@@ -33,7 +34,7 @@ export function OverrunHints({ onAddLine, ...estimate }: OverrunHintsProps): Rea
   function describeHint({ kind, overrunPct, jobCount, projectedProfit }: OverrunHint): string {
     const subject = kind === 'other' ? 'Other costs' : COST_KIND_LABELS[kind].plural;
     const outcome = `${projectedProfit < 0 ? 'loses' : 'makes'} ${formatAmount(Math.abs(projectedProfit))}`;
-    return `${subject} ran ${formatRate(Math.round(overrunPct), locale)} over on your last ${jobCount} jobs. At that rate this job ${outcome}.`;
+    return `${subject} ran ${formatRate(roundHalfUp(overrunPct, 1), locale)} over on your last ${jobCount} jobs. At that rate this job ${outcome}.`;
   }
 
   return (

@@ -72,7 +72,7 @@ export function JobDetailScreen({ job }: { job: Job }): ReactElement {
       <ScreenBody footer={!isLocked && <JobFooter job={job} onStatusChange={changeStatus.run} />}>
         <JobSummary job={job} />
         {isLocked && <LockedJobNotice />}
-        <QuoteNotice job={job} />
+        <QuoteNotice job={job} onRenew={isLocked ? undefined : () => changeStatus.run('draft')} />
         <ReminderNotices job={job} isLocked={isLocked} />
         <StatusStepper job={job} isLocked={isLocked} onSelect={changeStatus.run} />
         <Columns minColumnWidth={84} gap={8}>

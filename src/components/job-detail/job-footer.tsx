@@ -7,6 +7,7 @@ import { ButtonRow } from '../ui/button-row';
 import type { ConfirmOptions } from '../ui/confirm-dialog';
 import { useConfirmation } from '../ui/confirm-provider';
 
+import { getJobOutcome } from '@/lib/insights/job-outcome';
 import type { Job, JobStatus } from '@/lib/jobs/job';
 import { getNextStatus } from '@/lib/jobs/job-status';
 import { useServices } from '@/services/services-context';
@@ -46,7 +47,10 @@ export function JobFooter({ job, onStatusChange }: JobFooterProps): ReactElement
     return <Button label="Reopen quote" onPress={() => setDeclined.run(false)} />;
   if (!nextStatus) {
     return (
-      <Button label="See what it cost" onPress={() => router.navigate(`/jobs/${job.id}/actuals`)} />
+      <Button
+        label={getJobOutcome(job).actuals.hasActuals ? 'See what it cost' : 'Record what it cost'}
+        onPress={() => router.navigate(`/jobs/${job.id}/actuals`)}
+      />
     );
   }
   return (

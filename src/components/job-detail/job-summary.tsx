@@ -8,15 +8,21 @@ import { Figure } from '../ui/figure';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
+import { getJobOutcome } from '@/lib/insights/job-outcome';
 import type { Job } from '@/lib/jobs/job';
 import { calculateEstimate } from '@/lib/pricing/estimate';
 import { selectClient } from '@/store/clients/client-selectors';
+import { selectIsPro } from '@/store/entitlement/entitlement-selectors';
 import { useAppSelector } from '@/store/hooks';
 
 export function JobSummary({ job }: { job: Job }): ReactElement {
   const clientName = useAppSelector((state) => selectClient(state, job.clientId)?.name);
   const formatAmount = useMoneyFormatter(job.currency);
-  const { clientTotal, profit } = calculateEstimate({ ...job, customPrice: job.chosenPrice });
+  const estimate = calculateEstimate({ ...job, customPrice: job.chosenPrice });
+  const isPro = useAppSelector(selectIsPro);
+  const { hasActuals, actualProfit } = getJobOutcome(job).actuals;
+  const showsActualProfit = isPro && hasActuals && job.status === 'completed';
+  const profit = showsActualProfit ? actualProfit : estimate.profit;
   const { label, color } = getProfitStyle(profit);
 
   return (
@@ -29,15 +35,15 @@ export function JobSummary({ job }: { job: Job }): ReactElement {
         onPress={() => router.navigate(`/clients/${job.clientId}`)}
         style={styles.client}
       >
-        <Text variant="bodyStrong" color="successText">
+        <Text variant="bodyStrong" color="successText" numberOfLines={2}>
           {clientName}
         </Text>
       </Touchable>
-      <Figure variant="figure">{formatAmount(clientTotal)}</Figure>
+      <Figure variant="figure">{formatAmount(estimate.clientTotal)}</Figure>
       <Text variant="secondary" color="textSecondary">
         {job.taxRatePct > 0 && `${formatAmount(job.chosenPrice)} plus ${job.taxLabel}. `}
         <Text variant="label" color={color}>
-          {`${formatAmount(Math.abs(profit))} estimated ${label.toLowerCase()}`}
+          {`${formatAmount(Math.abs(profit))} ${showsActualProfit ? 'actual' : 'estimated'} ${label.toLowerCase()}`}
         </Text>
       </Text>
     </View>

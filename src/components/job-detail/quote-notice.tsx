@@ -14,8 +14,14 @@ import { useServices } from '@/services/services-context';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/session/session-slice';
 
+interface QuoteNoticeProps {
+  job: Job;
+  /** Omit for a locked job. */
+  onRenew?: () => void;
+}
+
 /** Says when a sent quote was declined, has changed or has expired. */
-export function QuoteNotice({ job }: { job: Job }): ReactElement | null {
+export function QuoteNotice({ job, onRenew }: QuoteNoticeProps): ReactElement | null {
   const { locale } = useServices();
   const today = useAppSelector(selectToday);
   const sentQuote = job.quoteRevisions.at(-1)?.quote;
@@ -44,7 +50,8 @@ export function QuoteNotice({ job }: { job: Job }): ReactElement | null {
     return (
       <Notice
         icon={CalendarX}
-        message={`Expired. This quote was valid until ${formatLongDate(sentQuote.validUntil, locale)}. To renew it, move it back to draft and send it again.`}
+        message={`Expired. This quote was valid until ${formatLongDate(sentQuote.validUntil, locale)}. Sending it again from draft gives it new dates.`}
+        actions={onRenew && [{ label: 'Renew the quote', onPress: onRenew }]}
       />
     );
   }

@@ -16,7 +16,7 @@ export function BackupPrompt(): ReactElement | null {
       <LinkRow
         icon={Archive}
         title="Time for a backup"
-        subtitle="Over a month of work is only on this phone"
+        subtitle="Recent work is only on this phone"
         onPress={() => router.navigate('/settings/backup')}
       />
     </Group>

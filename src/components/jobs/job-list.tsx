@@ -23,7 +23,7 @@ type JobFilter = JobStage | 'all';
 
 interface JobListProps {
   initialQuery?: string;
-  /** Scrolls with the list, above the search field. */
+  /** Above the search field. It gives way during a search, so results show above the keyboard. */
   header?: ReactNode;
 }
 
@@ -74,7 +74,7 @@ export function JobList({ initialQuery = '', header }: JobListProps): ReactEleme
       renderRow={(job) => <JobRow job={job} />}
       header={
         <>
-          {header}
+          {query === '' && header}
           <SearchField
             label="Search jobs, clients or quotes"
             value={query}

@@ -1,3 +1,5 @@
+import { useNavigation } from 'expo-router';
+
 import { useOperation, type Operation } from '../common/use-operation';
 import { showToast } from '../ui/toast';
 
@@ -25,12 +27,14 @@ function describeBillingError(error: unknown): string {
 export function useBilling(onActivated?: () => void): { purchase: Operation; restore: Operation } {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
+  const navigation = useNavigation();
   const options = { describeError: describeBillingError };
 
   function announceActivation(title: string): void {
     haptics.playFeedback('success');
     showToast({ type: 'success', title });
-    onActivated?.();
+    // The user may have left during a slow request.
+    if (navigation.isFocused()) onActivated?.();
   }
 
   const purchase = useOperation(

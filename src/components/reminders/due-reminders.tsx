@@ -41,9 +41,10 @@ export function DueReminders(): ReactElement | null {
   if (!firstReminder) return null;
 
   const isSingle = dueReminders.length === 1;
-  const clientNames = dueReminders
+  const clientIds = [...new Set(dueReminders.map(({ job }) => job.clientId))];
+  const clientNames = clientIds
     .slice(0, 3)
-    .map(({ job }) => clients[job.clientId]?.name)
+    .map((id) => clients[id]?.name)
     .join(', ');
   const title = isSingle ? `Follow up ${clientNames}` : `${dueReminders.length} follow-ups are due`;
   const subtitle = isSingle ? describeReminder(firstReminder, today) : clientNames;

@@ -38,7 +38,7 @@ export function SavedCostsScreen(): ReactElement {
       <ListRow
         leading={<IconTile {...COST_KIND_STYLES[kind]} />}
         title={description}
-        subtitle={unit ? `Per ${unit}, used on ${usage}` : `Used on ${usage}`}
+        subtitle={unit ? `Used on ${usage}, unit: ${unit}` : `Used on ${usage}`}
         amount={formatUnitCost(unitCost, currency, locale)}
         onPress={() => {
           setSelectedCost(savedCost);

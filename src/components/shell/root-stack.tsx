@@ -2,6 +2,8 @@ import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { hideActionToast } from '../ui/toast';
+
 import { ScreenTracker } from './screen-tracker';
 import { useSystemRequests } from './use-system-requests';
 
@@ -24,6 +26,7 @@ export function RootStack(): ReactElement {
   return (
     <>
       <Stack
+        screenListeners={{ blur: hideActionToast, beforeRemove: hideActionToast }}
         screenOptions={{
           headerShown: false,
           animation: isMotionReduced ? 'fade' : 'default',

@@ -1,4 +1,4 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactElement } from 'react';
 
@@ -6,6 +6,7 @@ import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Screen } from '../ui/screen';
 import { ScreenBody } from '../ui/screen-body';
+import { navigateBack } from '../ui/stack-screen';
 
 import { useServices } from '@/services/services-context';
 
@@ -26,7 +27,7 @@ export function ScreenError({ error, retry }: ErrorBoundaryProps): ReactElement 
           message="Everything you saved is still on your phone."
         >
           <Button label="Try again" onPress={retry} />
-          {router.canGoBack() && <Button variant="link" label="Go back" onPress={router.back} />}
+          <Button variant="link" label="Go back" onPress={navigateBack} />
         </EmptyState>
       </ScreenBody>
     </Screen>

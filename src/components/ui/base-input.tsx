@@ -1,5 +1,13 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, type ReactElement, type Ref } from 'react';
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { SheetContext } from './sheet-context';
@@ -13,14 +21,31 @@ export interface BaseInputProps extends TextInputProps {
 }
 
 /** An unframed, themed text input. */
-export function BaseInput({ label, style, ...props }: BaseInputProps): ReactElement {
+export function BaseInput({
+  label,
+  style,
+  autoFocus = false,
+  ref,
+  ...props
+}: BaseInputProps): ReactElement {
   const { colors, colorScheme } = useTheme();
+  const sheet = use(SheetContext);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+
+  // A sheet misplaces itself if the keyboard appears during its opening animation.
+  const [focusesOnOpening] = useState(autoFocus);
+  const hasSheetOpened = sheet?.hasOpened ?? false;
+  useEffect(() => {
+    if (focusesOnOpening && hasSheetOpened) inputRef.current?.focus();
+  }, [focusesOnOpening, hasSheetOpened]);
+
   // A sheet rises with the keyboard only for the sheet library's own input.
-  const Input = use(SheetContext)
-    ? (BottomSheetTextInput as unknown as typeof TextInput)
-    : TextInput;
+  const Input = sheet ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
   return (
     <Input
+      ref={inputRef}
+      autoFocus={autoFocus && sheet === null}
       aria-label={label}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={2}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GroupedListRow } from './grouped-list-row';
+import { useScrollEdge } from './use-scroll-edge';
 
 import { SPACING } from '@/theme';
 
@@ -22,29 +23,34 @@ export function GroupedList<Item extends { id: string }>({
   emptyState,
 }: GroupedListProps<Item>): ReactElement {
   const insets = useSafeAreaInsets();
+  const { edgeLine, onScroll } = useScrollEdge();
   return (
-    <FlashList
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => (
-        <GroupedListRow index={index} rowCount={items.length}>
-          {renderRow(item)}
-        </GroupedListRow>
-      )}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListEmptyComponent={emptyState}
-      contentContainerStyle={{
-        paddingHorizontal: SPACING.screen,
-        paddingBottom: insets.bottom + SPACING.screen,
-      }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      // By default the list scrolls to keep a visible row in position when a filter changes.
-      maintainVisibleContentPosition={{ disabled: true }}
-    />
+    <>
+      {edgeLine}
+      <FlashList
+        onScroll={onScroll}
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => (
+          <GroupedListRow index={index} rowCount={items.length}>
+            {renderRow(item)}
+          </GroupedListRow>
+        )}
+        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        ListEmptyComponent={emptyState}
+        contentContainerStyle={{
+          paddingHorizontal: SPACING.screen,
+          paddingBottom: insets.bottom + SPACING.screen,
+        }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        // By default the list scrolls to keep a visible row in position when a filter changes.
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 12, paddingBottom: 12 },
+  header: { gap: 12, paddingTop: 2, paddingBottom: 12 },
 });

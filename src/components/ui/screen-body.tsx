@@ -7,6 +7,8 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollEdge } from './use-scroll-edge';
+
 import { SPACING, useTheme } from '@/theme';
 
 const MAX_PINNED_FOOTER_FONT_SCALE = 1.5;
@@ -29,6 +31,7 @@ export function ScreenBody({ children, footer, scrollRef }: ScreenBodyProps): Re
   const insets = useSafeAreaInsets();
   const { fontScale, height } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { edgeLine, onScroll } = useScrollEdge();
   const isFooterPinned =
     Boolean(footer) &&
     fontScale < MAX_PINNED_FOOTER_FONT_SCALE &&
@@ -36,7 +39,10 @@ export function ScreenBody({ children, footer, scrollRef }: ScreenBodyProps): Re
 
   return (
     <>
+      {edgeLine}
       <KeyboardAwareScrollView
+        onScroll={onScroll}
+        scrollEventThrottle={64}
         ref={scrollRef}
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
@@ -75,6 +81,6 @@ export function ScreenBody({ children, footer, scrollRef }: ScreenBodyProps): Re
 
 const styles = StyleSheet.create({
   scrollView: { flex: 1 },
-  content: { flexGrow: 1, gap: 14, paddingHorizontal: SPACING.screen },
+  content: { flexGrow: 1, gap: 14, paddingTop: 2, paddingHorizontal: SPACING.screen },
   footer: { gap: 6, paddingTop: 12, paddingHorizontal: SPACING.screen, borderTopWidth: 1 },
 });

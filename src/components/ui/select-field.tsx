@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,11 +13,17 @@ import { RADII, useTheme } from '@/theme';
 interface SelectFieldProps {
   label: string;
   value: string;
+  icon?: LucideIcon;
   onPress: () => void;
 }
 
-/** A field whose value is chosen in a sheet. */
-export function SelectField({ label, value, onPress }: SelectFieldProps): ReactElement {
+/** A field whose value changes when it is pressed. */
+export function SelectField({
+  label,
+  value,
+  icon = ChevronDown,
+  onPress,
+}: SelectFieldProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Field label={label}>
@@ -26,7 +33,7 @@ export function SelectField({ label, value, onPress }: SelectFieldProps): ReactE
         style={[styles.box, { backgroundColor: colors.surface, borderColor: colors.inputBorder }]}
       >
         <Text>{value}</Text>
-        <Icon icon={ChevronDown} size={18} />
+        <Icon icon={icon} size={16} />
       </Touchable>
     </Field>
   );
@@ -37,7 +44,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingHorizontal: 13,
+    paddingLeft: 13,
+    paddingRight: 9,
     borderRadius: RADII.input,
     borderWidth: 1,
   },

@@ -4,7 +4,15 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,8 +44,12 @@ export function Sheet({ controller, title, children, hasList = false }: SheetPro
   const insets = useSafeAreaInsets();
   const requestConfirmation = useConfirmation();
   const modalRef = useRef<BottomSheetModal>(null);
-  const [isOnScreen, setIsOnScreen] = useState(false);
+  const [hasStartedOpening, setHasStartedOpening] = useState(false);
+  const [hasOpened, setHasOpened] = useState(false);
   const [hasChanges, setHasChanges] = useState(false);
+
+  const isOnScreen = hasStartedOpening || hasOpened;
+  const sheetState = useMemo(() => ({ hasOpened, setHasChanges }), [hasOpened]);
 
   const requestClose = useCallback(async () => {
     if (!hasChanges || (await requestConfirmation(DISCARD_CHANGES_PROMPT))) closeSheet();
@@ -59,7 +71,7 @@ export function Sheet({ controller, title, children, hasList = false }: SheetPro
   }, [isOpen, isOnScreen]);
 
   const content = (
-    <SheetContext value={setHasChanges}>
+    <SheetContext value={sheetState}>
       <View
         onAccessibilityEscape={requestClose}
         style={[styles.content, hasList && styles.listContent, !isOpen && styles.closing]}
@@ -93,10 +105,11 @@ export function Sheet({ controller, title, children, hasList = false }: SheetPro
       keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"
       android_keyboardInputMode="adjustPan"
-      onAnimate={(_fromIndex, toIndex) => toIndex >= 0 && setIsOnScreen(true)}
-      onChange={(index) => index >= 0 && setIsOnScreen(true)}
+      onAnimate={(_fromIndex, toIndex) => toIndex >= 0 && setHasStartedOpening(true)}
+      onChange={(index) => index >= 0 && setHasOpened(true)}
       onDismiss={() => {
-        setIsOnScreen(false);
+        setHasStartedOpening(false);
+        setHasOpened(false);
         handleDismiss();
       }}
     >

@@ -16,6 +16,8 @@ import { RADII, SPACING, useTheme } from '@/theme';
 const TOAST_ICONS = { success: CircleCheck, info: Info, error: CircleAlert };
 const SHORT_DURATION_MS = 3_000;
 const LONG_DURATION_MS = 7_000;
+/** Clears a screen's header. */
+const TOP_OFFSET = 56;
 /** Clears the tab bar or a screen's footer. */
 const BOTTOM_OFFSET = 92;
 
@@ -26,14 +28,25 @@ interface ToastOptions {
   action?: LabelledAction;
 }
 
+let hasVisibleAction = false;
+
 export function showToast(options: ToastOptions): void {
   const { title, message, action } = options;
   AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
+  hasVisibleAction = action !== undefined;
   Toast.show({
     type: 'card',
     props: options,
+    // An explanation must not cover the button to press again; an action must be within reach.
+    position: message && !action ? 'top' : 'bottom',
     visibilityTime: message || action ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
+}
+
+/** Undo and Retry belong to the screen that offered them. */
+export function hideActionToast(): void {
+  if (hasVisibleAction) Toast.hide();
+  hasVisibleAction = false;
 }
 
 function ToastCard({ type, title, message, action }: ToastOptions): ReactElement {
@@ -80,7 +93,11 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + TOP_OFFSET}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
   );
 }
 
