@@ -3,7 +3,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['tests/**', '**/*.test.{ts,tsx}'];
+const TEST_FILES = ['tests/**', '**/*.{test,spec}.{ts,tsx}'];
 
 /** Packages that call the device or the network. Only `src/adapters` may import them. */
 const DEVICE_PACKAGES = [

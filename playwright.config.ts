@@ -36,7 +36,11 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },
-  projects: [{ name: 'e2e', testDir: 'tests/e2e' }, ...screenshotProjects],
+  projects: [
+    { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'benchmark', testDir: 'benchmarks/screens', workers: 1, timeout: 600_000 },
+    ...screenshotProjects,
+  ],
   webServer: process.env.PREVIEW_URL
     ? undefined
     : {

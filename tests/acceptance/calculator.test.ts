@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
 import { buildJobs } from '../support/builders';

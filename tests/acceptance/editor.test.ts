@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildClient, buildJob } from '../support/builders';

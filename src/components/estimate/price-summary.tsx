@@ -12,6 +12,7 @@ import { PercentRow } from './percent-row';
 import { ProfitRow } from './profit-row';
 
 import type { EstimateForm } from '@/lib/estimate/estimate-form';
+import { formatPriceInput } from '@/lib/estimate/format-price-input';
 import type { PriceFormResult } from '@/lib/estimate/price-form';
 import { getFieldError } from '@/lib/forms/form-result';
 import { DEPOSIT_RULE, parseNumberField } from '@/lib/forms/number-fields';
@@ -47,7 +48,7 @@ export function PriceSummary({
     amount: number | undefined,
     hint?: string,
   ): ReactElement {
-    const calculatedText = amount === undefined ? '' : formatAmount(amount);
+    const calculatedText = amount === undefined ? '' : formatPriceInput(amount, currency, locale);
     const isTyped = priceEntry.source === source;
 
     function formatTypedText(): void {

@@ -12,7 +12,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { changeJobStatus } from '@/store/jobs/status-thunks';
 
 const FORWARD_MESSAGES: Partial<Record<JobStatus, string>> = {
-  sent: 'This fixes the price and keeps a copy of the quote as your client has it.',
+  sent: 'This fixes the price and keeps a copy of the quote as it is today.',
   accepted: 'Your client has said yes. You can record actual costs from now on.',
   completed: 'It leaves your pipeline and counts as revenue.',
 };
