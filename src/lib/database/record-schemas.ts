@@ -11,8 +11,11 @@ import { savedCostSchema } from '../saved-costs/saved-cost';
 
 import type { TableName } from './database';
 
+/** The highest number that `quoteRefSchema` accepts. */
+const MAX_STORED_QUOTE_NUMBER = 9_999_999_999;
+
 export const RECORD_SCHEMAS = {
-  nextQuoteNumber: z.number().int().positive(),
+  nextQuoteNumber: z.number().int().positive().max(MAX_STORED_QUOTE_NUMBER),
   business: businessProfileSchema,
   prefs: appPrefsSchema,
   entitlement: entitlementSchema,
@@ -25,4 +28,20 @@ export const RECORD_SCHEMAS = {
 
 export function isTableName(name: string): name is TableName {
   return Object.hasOwn(RECORD_SCHEMAS, name);
+}
+
+/** Validation is most of the cost of a restore, so a record that was parsed is not checked again. */
+const parsedRecords = new WeakSet<object>();
+
+/** Returns `value` without its unknown fields, or null when it violates the schema of `table`. */
+export function parseRecord(table: TableName, value: unknown): object | number | null {
+  const record = RECORD_SCHEMAS[table].safeParse(value).data ?? null;
+  if (record instanceof Object) parsedRecords.add(record);
+  return record;
+}
+
+/** Throws a `ZodError` when `record` violates the schema of `table`. */
+export function validateRecord(table: TableName, record: unknown): void {
+  const isParsed = record instanceof Object && parsedRecords.has(record);
+  if (!isParsed) RECORD_SCHEMAS[table].parse(record);
 }

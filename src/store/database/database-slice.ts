@@ -8,7 +8,7 @@ export type LoadFailure = Exclude<LoadResult, { status: 'ready' }>;
 
 /** Both databases are null until a load succeeds, so a failed read never looks like no data. */
 export interface DatabaseState {
-  /** What redux-persist is writing. */
+  /** What redux-persist is writing. Null until the first commit, so a launch writes nothing. */
   staged: Database | null;
   /** What has been written. Screens read only this. */
   committed: Database | null;
@@ -19,7 +19,7 @@ const initialState: DatabaseState = { staged: null, committed: null, loadFailure
 
 export function createLoadedState(result: LoadResult): DatabaseState {
   return result.status === 'ready'
-    ? { staged: result.database, committed: result.database, loadFailure: null }
+    ? { ...initialState, committed: result.database }
     : { ...initialState, loadFailure: result };
 }
 

@@ -64,10 +64,11 @@ export function createDatabaseWriter(
   async function writeDatabase(database: Database): Promise<void> {
     const writes = planWrites(database);
     const isRetry = dirtyAddresses.length > 0;
-    dirtyAddresses = [...dirtyAddresses, ...writes.map(({ address }) => address)];
+    dirtyAddresses = writes.map(({ address }) => address);
     try {
       // After a failed manifest write, iOS reports success for a long value without listing its
-      // key on disk. Writing a short value forces the manifest write.
+      // key on disk. Writing a short value forces the manifest write, and it comes first so that
+      // no job can reference a record that is still unlisted.
       if (isRetry) await storage.multiSet([[MANIFEST_SYNC_KEY, '1']]);
       await applyWrites(writes, database.nextQuoteNumber);
     } catch (cause) {

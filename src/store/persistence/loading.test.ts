@@ -112,3 +112,18 @@ test('a corrupt quote counter resumes after the highest readable reference', asy
   await app.store.dispatch(continueWithReadableRecords());
   expect(app.getDatabase().nextQuoteNumber).toBe(3);
 });
+
+test('corrupt values stay in place when another value has a newer schema version', async () => {
+  const services = createServicesWithValue(JOB_KEY, TRUNCATED_VALUE);
+  services.storage.values.set('quotewright/prefs', '{"schemaVersion":2,"record":{}}');
+  const { store } = await launchStore(services);
+  await store.dispatch(continueWithReadableRecords());
+  expect(services.storage.writtenKeys).toEqual([]);
+});
+
+test('a corrupt value stays in place when its copy cannot be written', async () => {
+  const { store, services } = await launchStore(createServicesWithValue(JOB_KEY, TRUNCATED_VALUE));
+  services.storage.multiSet = () => Promise.reject(new Error('Simulated write failure'));
+  await expect(store.dispatch(continueWithReadableRecords())).rejects.toThrow('storageWriteFailed');
+  expect(services.storage.values.get(JOB_KEY)).toBe(TRUNCATED_VALUE);
+});

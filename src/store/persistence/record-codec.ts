@@ -5,7 +5,7 @@ import type { RecordAddress } from './storage-keys';
 import { countUtf8Bytes } from '@/lib/count-utf8-bytes';
 import type { TableName } from '@/lib/database/database';
 import { migrateRecord, SCHEMA_VERSION } from '@/lib/database/migrations';
-import { RECORD_SCHEMAS } from '@/lib/database/record-schemas';
+import { RECORD_SCHEMAS, validateRecord } from '@/lib/database/record-schemas';
 import { OperationError } from '@/lib/operation-error';
 
 /** Android writes a row of more than about 2 MB but cannot read it back. */
@@ -23,7 +23,7 @@ export type DecodedRecord =
 
 /** Throws when `record` violates the schema of `table` or could not be read back. */
 export function encodeRecord(table: TableName, record: unknown): string {
-  RECORD_SCHEMAS[table].parse(record);
+  validateRecord(table, record);
   const value = JSON.stringify({ schemaVersion: SCHEMA_VERSION, record });
   const byteCount = countUtf8Bytes(value);
   if (byteCount > MAX_VALUE_BYTES) {

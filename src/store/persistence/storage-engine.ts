@@ -33,8 +33,8 @@ export function createStorageEngine({ storage, logger, createId }: Services): St
     try {
       const result = await readDatabase(storage);
       const database = repairDatabase(result.database);
-      corruptEntries = result.corruptEntries;
       if (result.hasNewerVersion) return { status: 'newerVersion', readableDatabase: database };
+      corruptEntries = result.corruptEntries;
       if (corruptEntries.length > 0) {
         return {
           status: 'corrupt',
@@ -42,6 +42,7 @@ export function createStorageEngine({ storage, logger, createId }: Services): St
           corruptCount: corruptEntries.length,
         };
       }
+      // The writer starts from the unrepaired records, so the first commit stores the repairs.
       writer = createDatabaseWriter(storage, result.database);
       return { status: 'ready', database };
     } catch (error) {
@@ -51,6 +52,7 @@ export function createStorageEngine({ storage, logger, createId }: Services): St
   }
 
   async function quarantineCorruptValues(): Promise<void> {
+    if (corruptEntries.length === 0) return;
     const quarantineId = createId();
     await storage.multiSet(
       corruptEntries.map(([key, value]) => [formatQuarantineKey(key, quarantineId), value]),
