@@ -61,24 +61,47 @@ function isSameBusiness(left: BusinessProfile, right: BusinessProfile): boolean 
   );
 }
 
+function hasBusinessConflict({ business }: Backup, database: Database): boolean {
+  return (
+    business !== null && database.business !== null && !isSameBusiness(business, database.business)
+  );
+}
+
+/** `usesBackupBusiness` decides only between two profiles that differ. */
+export function mergeBusiness(
+  backup: Backup,
+  database: Database,
+  usesBackupBusiness: boolean,
+): BusinessProfile | null {
+  if (usesBackupBusiness && hasBusinessConflict(backup, database)) return backup.business;
+  return database.business ?? backup.business;
+}
+
 export function previewRestore(backup: Backup, database: Database): RestorePreview {
   return {
     jobs: countMerge(backup.jobs, database.jobs),
     clients: countMerge(backup.clients, database.clients),
     savedCosts: countMerge(backup.savedCosts, database.savedCosts),
     collidingRefs: findCollidingRefs(backup.jobs, database.jobs),
-    hasBusinessConflict:
-      backup.business !== null &&
-      database.business !== null &&
-      !isSameBusiness(backup.business, database.business),
+    hasBusinessConflict: hasBusinessConflict(backup, database),
   };
 }
 
+/** The date of `backup` counts as the last backup only when it holds every job as it is now. */
+function mergeLastBackupAt(backup: Backup, { jobs, prefs }: Database): Timestamp | null {
+  const coversEveryJob = filterNewerRecords(Object.values(jobs), backup.jobs).length === 0;
+  const isLater = backup.createdAt > (prefs.lastBackupAt ?? '');
+  return coversEveryJob && isLater ? backup.createdAt : prefs.lastBackupAt;
+}
+
 /** The later edit wins, except that a restore never turns analytics back on. */
-export function mergePrefs(backupPrefs: AppPrefs, prefs: AppPrefs): AppPrefs {
-  return {
-    ...(backupPrefs.updatedAt > prefs.updatedAt ? backupPrefs : prefs),
-    analyticsEnabled: backupPrefs.analyticsEnabled && prefs.analyticsEnabled,
+export function mergePrefs(backup: Backup, database: Database): AppPrefs {
+  const { prefs } = database;
+  const mergedPrefs = {
+    ...(backup.prefs.updatedAt > prefs.updatedAt ? backup.prefs : prefs),
+    analyticsEnabled: backup.prefs.analyticsEnabled && prefs.analyticsEnabled,
     onboarded: true,
+    lastBackupAt: mergeLastBackupAt(backup, database),
   };
+  return isSameValue(mergedPrefs, prefs) ? prefs : mergedPrefs;
 }

@@ -1,8 +1,7 @@
-import { splitIntoBatches } from '../batches';
 import { findRecord } from '../database/database';
 import { createDatabaseBuilder } from '../database/database-builder';
 import { migrateRecord, SCHEMA_VERSION } from '../database/migrations';
-import { RECORD_SCHEMAS } from '../database/record-schemas';
+import { parseRecord } from '../database/record-schemas';
 import { repairDatabase } from '../database/repair-database';
 
 import {
@@ -15,6 +14,8 @@ import {
 } from './backup-format';
 
 const PARSE_BATCH_SIZE = 50;
+/** Skips blank lines and a byte order mark, and accepts every style of line end. */
+const LINE_PATTERN = /\S[^\r\n]*/g;
 
 export type BackupRefusal = 'notBackup' | 'newerVersion' | 'truncated' | 'damaged' | 'tooLarge';
 
@@ -34,7 +35,7 @@ function parseHeader(line: string): BackupHeader | BackupRefusal {
   // A later version may change the rest of the header, so these two fields are read first.
   const identity = backupHeaderSchema.pick({ format: true, schemaVersion: true }).safeParse(header);
   if (!identity.success) {
-    return line.startsWith(`{"format":"${BACKUP_FORMAT}"`) ? 'truncated' : 'notBackup';
+    return line.startsWith(`{"format":"${BACKUP_FORMAT}"`) ? 'damaged' : 'notBackup';
   }
   if (identity.data.schemaVersion > SCHEMA_VERSION) return 'newerVersion';
   return backupHeaderSchema.safeParse(header).data ?? 'damaged';
@@ -43,9 +44,13 @@ function parseHeader(line: string): BackupHeader | BackupRefusal {
 function parseEntry(line: string, schemaVersion: number): BackupEntry | null {
   const entry = backupEntrySchema.safeParse(parseJson(line)).data;
   if (!entry) return null;
-  const migratedRecord = migrateRecord(entry.table, entry.record, schemaVersion);
-  const result = RECORD_SCHEMAS[entry.table].safeParse(migratedRecord);
-  return result.success ? { table: entry.table, record: result.data } : null;
+  const record = parseRecord(entry.table, migrateRecord(entry.table, entry.record, schemaVersion));
+  return record === null ? null : { table: entry.table, record };
+}
+
+/** A file that was cut short ends in a line that is not JSON. */
+function diagnoseInvalidLine(line: string, remainingLines: Iterator<unknown>): BackupRefusal {
+  return parseJson(line) === undefined && remainingLines.next().done ? 'truncated' : 'damaged';
 }
 
 /** Awaits `onProgress` after each batch of records. No text makes it reject. */
@@ -53,29 +58,24 @@ export async function parseBackup(
   text: string,
   onProgress: (fraction: number) => Promise<void>,
 ): Promise<BackupResult> {
-  // `trim` also removes a byte order mark.
-  const [headerLine = '', ...entryLines] = text
-    .replaceAll('\r', '\n')
-    .split('\n')
-    .map((line) => line.trim())
-    .filter((line) => line !== '');
-
+  // The lines are matched one at a time, because splitting 100 MB would block the interface.
+  const lines = text.matchAll(LINE_PATTERN);
+  const headerLine = lines.next().value?.[0] ?? '';
   const header = parseHeader(headerLine);
+  if (header === 'damaged') return { refusal: diagnoseInvalidLine(headerLine, lines) };
   if (typeof header === 'string') return { refusal: header };
-  const isLastLineCut = parseJson(entryLines.at(-1) ?? headerLine) === undefined;
-  if (entryLines.length < header.recordCount || isLastLineCut) return { refusal: 'truncated' };
-  if (entryLines.length > header.recordCount) return { refusal: 'damaged' };
 
   const builder = createDatabaseBuilder();
-  const batches = splitIntoBatches(entryLines, PARSE_BATCH_SIZE);
-  for (const [batchIndex, lines] of batches.entries()) {
-    for (const line of lines) {
-      const entry = parseEntry(line, header.schemaVersion);
-      if (entry === null) return { refusal: 'damaged' };
-      builder.addRecord(entry.table, entry.record);
-    }
-    await onProgress((batchIndex + 1) / batches.length);
+  let recordCount = 0;
+  for (const { 0: line, index } of lines) {
+    recordCount += 1;
+    if (recordCount > header.recordCount) return { refusal: 'damaged' };
+    const entry = parseEntry(line, header.schemaVersion);
+    if (entry === null) return { refusal: diagnoseInvalidLine(line, lines) };
+    builder.addRecord(entry.table, entry.record);
+    if (recordCount % PARSE_BATCH_SIZE === 0) await onProgress(index / text.length);
   }
+  if (recordCount < header.recordCount) return { refusal: 'truncated' };
 
   const database = builder.getDatabase();
   const hasEveryClient = Object.values(database.jobs).every((job) =>

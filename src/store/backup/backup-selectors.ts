@@ -1,11 +1,11 @@
-import { createSelector } from '@reduxjs/toolkit';
-
-import { isBackupOverdue } from '@/lib/backup/backup-age';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { selectJobsNewestFirst } from '../jobs/job-selectors';
 import { selectPrefs } from '../prefs/prefs-selectors';
 import { selectNow } from '../session/session-slice';
 import type { RootState } from '../store-types';
+
+import { isBackupOverdue } from '@/lib/backup/backup-age';
 
 export function selectLastBackupAt(state: RootState): string | null {
   return selectPrefs(state).lastBackupAt;
@@ -14,4 +14,6 @@ export function selectLastBackupAt(state: RootState): string | null {
 export const selectIsBackupOverdue = createSelector(
   [selectJobsNewestFirst, selectLastBackupAt, selectNow],
   isBackupOverdue,
+  // The default cache would keep an entry for every minute.
+  { memoize: lruMemoize },
 );

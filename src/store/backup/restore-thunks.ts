@@ -6,7 +6,7 @@ import { selectJobCount } from '../jobs/job-selectors';
 import type { AppThunk } from '../store-types';
 
 import type { Backup } from '@/lib/backup/backup-format';
-import { filterNewerRecords, mergePrefs } from '@/lib/backup/merge-backup';
+import { filterNewerRecords, mergeBusiness, mergePrefs } from '@/lib/backup/merge-backup';
 import { parseBackup, type BackupResult } from '@/lib/backup/parse-backup';
 import { splitIntoBatches } from '@/lib/batches';
 import type { DatabaseChanges } from '@/lib/database/apply-changes';
@@ -14,10 +14,7 @@ import type { Database } from '@/lib/database/database';
 import { MAX_BACKUP_BYTES } from '@/lib/limits';
 import { OperationError } from '@/lib/operation-error';
 
-const RESTORE_BATCH_SIZE = 100;
-
-/** A job follows its client and its logo, so an interrupted restore leaves each job whole. */
-const RESTORE_ORDER = ['logos', 'clients', 'jobs', 'savedCosts'] as const;
+const RESTORE_BATCH_SIZE = 250;
 
 type RestoreStep = (database: Database) => DatabaseChanges;
 
@@ -38,14 +35,25 @@ export function pickBackup(onProgress: ProgressListener): AppThunk<Promise<Backu
   };
 }
 
-function listCollectionSteps<Name extends (typeof RESTORE_ORDER)[number]>(
+function listCollectionSteps(
   backup: Backup,
-  name: Name,
+  name: 'logos' | 'clients' | 'savedCosts',
 ): RestoreStep[] {
   const records: { id: string; updatedAt: string }[] = Object.values(backup[name]);
   return splitIntoBatches(records, RESTORE_BATCH_SIZE).map((batch) => (database) => ({
     upserts: { [name]: filterNewerRecords(batch, database[name]) },
   }));
+}
+
+/** Each step brings the clients of its jobs, since the user can delete a client between steps. */
+function listJobSteps(backup: Backup): RestoreStep[] {
+  return splitIntoBatches(Object.values(backup.jobs), RESTORE_BATCH_SIZE).map(
+    (batch) => (database) => {
+      const jobs = filterNewerRecords(batch, database.jobs);
+      const clients = jobs.flatMap(({ clientId }) => backup.clients[clientId] ?? []);
+      return { upserts: { jobs, clients: filterNewerRecords(clients, database.clients) } };
+    },
+  );
 }
 
 /** Merges by id and never deletes, so it can be repeated. It ignores the free limit and locks. */
@@ -55,20 +63,18 @@ export function restoreBackup(
   onProgress: ProgressListener,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
-    const hasNoOtherJobs = selectJobCount(getState()) === 0;
     const steps: RestoreStep[] = [
       ({ nextQuoteNumber }) => ({
         nextQuoteNumber: Math.max(nextQuoteNumber, backup.nextQuoteNumber),
       }),
-      ...RESTORE_ORDER.flatMap((name) => listCollectionSteps(backup, name)),
-      ({ business, prefs }) => ({
-        business: usesBackupBusiness
-          ? (backup.business ?? business)
-          : (business ?? backup.business),
-        prefs: {
-          ...mergePrefs(backup.prefs, prefs),
-          lastBackupAt: hasNoOtherJobs ? backup.createdAt : prefs.lastBackupAt,
-        },
+      ...listCollectionSteps(backup, 'logos'),
+      ...listJobSteps(backup),
+      ...listCollectionSteps(backup, 'clients'),
+      ...listCollectionSteps(backup, 'savedCosts'),
+      // Last, because these end the first-run screen from which the restore may have started.
+      (database) => ({
+        business: mergeBusiness(backup, database, usesBackupBusiness),
+        prefs: mergePrefs(backup, database),
       }),
     ];
 
