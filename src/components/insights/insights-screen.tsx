@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { openPaywall } from '../paywall/paywall-reasons';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
+import { ProgressBar } from '../ui/progress-bar';
 import { ScreenBody } from '../ui/screen-body';
 import { TabScreen } from '../ui/tab-screen';
 
@@ -11,22 +12,41 @@ import { InsightsReport } from './insights-report';
 import { PeriodPicker } from './period-picker';
 
 import type { InsightsPeriod } from '@/lib/insights/insights';
-import { useAppSelector } from '@/store/hooks';
+import { selectIsPro } from '@/store/entitlement/entitlement-selectors';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectInsights } from '@/store/insights/insights-selectors';
+import { OUTCOME_BATCH_SIZE, prepareInsights } from '@/store/insights/insights-thunks';
+import { selectJobCount } from '@/store/jobs/job-selectors';
+
+/** Returns a fraction from 0 to 1. With few jobs it is 1 at once, so that no progress bar flashes. */
+function usePreparedFraction(isPro: boolean): number {
+  const dispatch = useAppDispatch();
+  const hasManyJobs = useAppSelector((state) => selectJobCount(state) > OUTCOME_BATCH_SIZE);
+  const [fraction, setFraction] = useState(0);
+  const needsPreparation = isPro && hasManyJobs;
+
+  useEffect(() => {
+    if (needsPreparation) void dispatch(prepareInsights(setFraction));
+  }, [needsPreparation, dispatch]);
+  return needsPreparation ? fraction : 1;
+}
 
 export function InsightsScreen(): ReactElement {
   const [period, setPeriod] = useState<InsightsPeriod>('allTime');
-  const insights = useAppSelector((state) => selectInsights(state, period));
+  const isPro = useAppSelector(selectIsPro);
+  const preparedFraction = usePreparedFraction(isPro);
+  const isPreparing = preparedFraction < 1;
+  const insights = useAppSelector((state) => (isPreparing ? null : selectInsights(state, period)));
 
   return (
     <TabScreen
       title="Insights"
-      headerAccessory={insights && <PeriodPicker period={period} onChange={setPeriod} />}
+      headerAccessory={isPro && <PeriodPicker period={period} onChange={setPeriod} />}
     >
       <ScreenBody>
-        {insights ? (
-          <InsightsReport insights={insights} period={period} />
-        ) : (
+        {isPreparing && <ProgressBar label="Adding up your jobs" fraction={preparedFraction} />}
+        {insights && <InsightsReport insights={insights} period={period} />}
+        {!isPro && (
           <EmptyState
             illustration={<ChartIllustration />}
             title="See what you really make"

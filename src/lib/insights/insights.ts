@@ -125,6 +125,18 @@ function calculateMonthTotals(
   });
 }
 
+/** Sorts only the candidates, not thousands of jobs. */
+function findTopOverruns(overruns: JobOverrun[]): JobOverrun[] {
+  let topOverruns: JobOverrun[] = [];
+  for (const overrun of overruns) {
+    if (overrun.overrunPct <= (topOverruns[TOP_OVERRUN_COUNT - 1]?.overrunPct ?? 0)) continue;
+    topOverruns = [...topOverruns, overrun]
+      .sort((first, second) => second.overrunPct - first.overrunPct)
+      .slice(0, TOP_OVERRUN_COUNT);
+  }
+  return topOverruns;
+}
+
 function summarizeOverruns(
   completedJobs: CompletedJob[],
 ): Pick<Insights, 'averageOverrunPct' | 'topOverruns'> {
@@ -136,10 +148,7 @@ function summarizeOverruns(
   const pctSum = overruns.reduce((sum, { overrunPct }) => sum + overrunPct, 0);
   return {
     averageOverrunPct: overruns.length === 0 ? null : pctSum / overruns.length,
-    topOverruns: overruns
-      .filter(({ overrunPct }) => overrunPct > 0)
-      .sort((first, second) => second.overrunPct - first.overrunPct)
-      .slice(0, TOP_OVERRUN_COUNT),
+    topOverruns: findTopOverruns(overruns),
   };
 }
 
