@@ -1,29 +1,35 @@
 import type { Client } from '../clients/client';
 import { getClientSearchText } from '../clients/client-search';
 import type { Collection } from '../database/database';
-import { memoizeByObject } from '../memoize';
 import { normalizeSearchText } from '../search/search-text';
 
 import type { Job } from './job';
 
 export interface JobSearchEntry {
   job: Job;
+  client: Client | undefined;
   /** The normalised title, reference, scope and client name. */
   text: string;
 }
 
-const getJobSearchText = memoizeByObject((job: Job) =>
-  normalizeSearchText(`${job.title}\n${job.quoteRef}\n${job.scope}`),
-);
+const entriesByJob = new WeakMap<Job, JobSearchEntry>();
+
+/** Normalises the text again only after a change to `job` or `client`. */
+function getSearchEntry(job: Job, client: Client | undefined): JobSearchEntry {
+  const cachedEntry = entriesByJob.get(job);
+  if (cachedEntry && cachedEntry.client === client) return cachedEntry;
+
+  const jobText = normalizeSearchText(`${job.title}\n${job.quoteRef}\n${job.scope}`);
+  const entry = { job, client, text: `${jobText}\n${client ? getClientSearchText(client) : ''}` };
+  entriesByJob.set(job, entry);
+  return entry;
+}
 
 export function buildJobSearchEntries(
   jobs: readonly Job[],
   clients: Collection<Client>,
 ): JobSearchEntry[] {
-  return jobs.map((job) => {
-    const client = clients[job.clientId];
-    return { job, text: `${getJobSearchText(job)}\n${client ? getClientSearchText(client) : ''}` };
-  });
+  return jobs.map((job) => getSearchEntry(job, clients[job.clientId]));
 }
 
 /** Returns the jobs whose text contains each of the normalised `words`. */

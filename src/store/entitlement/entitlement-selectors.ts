@@ -1,5 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
-
 import { selectDatabase } from '../database/database-selectors';
 import { selectJobCount, selectJobsNewestFirst } from '../jobs/job-selectors';
 import { selectNow } from '../session/session-slice';
@@ -12,7 +10,9 @@ export function selectEntitlement(state: RootState): Entitlement {
   return selectDatabase(state).entitlement;
 }
 
-export const selectIsPro = createSelector([selectEntitlement, selectNow], isProActive);
+export function selectIsPro(state: RootState): boolean {
+  return isProActive(selectEntitlement(state), selectNow(state));
+}
 
 export function selectHasProEnded(state: RootState): boolean {
   return !selectIsPro(state) && selectEntitlement(state).expiresAt !== null;
