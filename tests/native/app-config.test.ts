@@ -26,6 +26,10 @@ test('gives the development variant its own name, scheme and identifiers', () =>
   });
 });
 
+test('disables the generated sitemap route, which renders outside the root layout', () => {
+  expect(buildVariant('production').plugins).toContainEqual(['expo-router', { sitemap: false }]);
+});
+
 test('rejects an unknown APP_VARIANT', () => {
   expect(() => buildVariant('staging')).toThrow('received "staging"');
 });
