@@ -5,6 +5,8 @@ import ClockIcon from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 
+import { consoleLogger } from './logger';
+
 import type { DatePickerProps } from '@/services/native-views';
 
 export function DatePicker(props: DatePickerProps): ReactNode {
@@ -53,6 +55,8 @@ function DialogButton({
       minimumDate,
       is24Hour: getCalendars()[0].uses24hourClock ?? undefined,
       onValueChange: (_event, date) => onChange(date),
+      // Without this handler, the library discards a failure to open the dialog.
+      onError: (error) => consoleLogger.logError('openDatePicker', error),
     });
   }
 

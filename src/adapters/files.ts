@@ -29,6 +29,7 @@ export function createFileService(exportCache: ExportCache): FileService {
     shareFile: (uri, type) => shareAsync(uri, SHARING_OPTIONS[type]),
 
     async pickFile(type) {
+      // The library reports every picker failure as a cancellation.
       const { result: file } = await File.pickFileAsync({ mimeTypes: PICKER_MIME_TYPES[type] });
       if (file === null) return null;
       // iOS returns a copy that the app must delete. Android returns the user's own document.
