@@ -24,6 +24,7 @@ const lightColors = {
   infoText: '#1f5691',
   infoSurface: '#e3eefb',
   profitFill: '#2e9a65',
+  textSelection: '#2e9a6555',
   labourFill: '#3f7fc4',
   labourSurface: '#e3eefb',
   materialFill: '#c9702e',

@@ -17,8 +17,10 @@ export async function startBrowser(): Promise<ReactNode> {
   const isFramed = window.parent !== window;
   if (!isFramed && window.innerWidth >= MIN_DESKTOP_WIDTH) return <DesktopFrame />;
 
-  // The bottom sheet's text input calls this on blur, and react-native-web does not define it.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  // react-native-web does not define this function.
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
+  });
 
   const { files, printer, sharedFiles } = createBrowserDocuments();
   const platform = await createBrowserServices({ files, printer });

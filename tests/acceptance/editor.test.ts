@@ -137,7 +137,7 @@ test('the price bar has a text equivalent', async () => {
 
 test('a screen reader can adjust the margin ruler', async () => {
   await renderApp(EDITOR);
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 
@@ -146,7 +146,7 @@ test('a screen reader can adjust the margin ruler', async () => {
 
 test('a step of the margin ruler plays a haptic tick', async () => {
   const { services } = await renderApp(EDITOR);
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },
   });
 

@@ -1,4 +1,5 @@
 import { act, screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
 
 import { buildJob, buildJobs } from '../support/builders';
 import { enterJobDetails } from '../support/editor-actions';
@@ -65,6 +66,24 @@ test('a system request waits for first-run setup', async () => {
   await press('Save and start');
 
   expect(app.getPathname()).toBe('/price');
+});
+
+test('a link that arrives during first-run setup opens after it', async () => {
+  const app = await renderApp({ business: null });
+  const [, handleUrl] = Linking.addEventListener.mock.calls.at(-1);
+  act(() => handleUrl({ url: 'quotewright://price' }));
+  typeText('Business name', 'Northside Plumbing');
+  await press('Save and start');
+
+  expect(app.getPathname()).toBe('/price');
+});
+
+test('a request closes an open sheet', async () => {
+  const app = await renderApp({ jobs, url: '/jobs/job-1' });
+  await press(/^Notes, /);
+  await sendRequest(app, '/price');
+
+  expect(screen.getByRole('button', { name: 'Start a job from this' })).toBeOnTheScreen();
 });
 
 test('a second search request replaces the first', async () => {

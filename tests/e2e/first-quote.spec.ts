@@ -101,3 +101,11 @@ test('dragging the margin ruler changes the margin', async ({ page }) => {
 
   await expect(getInput(page, 'Target margin')).toHaveValue(/^3[56]$/);
 });
+
+test('on a small phone, a missing business name is scrolled into view', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { sampleData: 'freshInstall' });
+  await press(page, 'Save and start');
+
+  await expect(page.getByText('Enter your business name')).toBeInViewport();
+});

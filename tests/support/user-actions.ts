@@ -49,7 +49,7 @@ export function chooseOption(name) {
 }
 
 export function openTab(name) {
-  return press(name, 'tab');
+  return press(name, /^(tab|button)$/);
 }
 
 export function getInput(label) {

@@ -61,7 +61,7 @@ export function BusinessFormScreen({
 
   const save = useOperation('Changes not saved', async () => {
     const values = controller.validate();
-    if (values === null) return scrollRef.current?.scrollTo({ y: 0 });
+    if (values === null) return scrollRef.current?.scrollTo({ y: 0, animated: false });
     if (!(await confirmQuoteNumber(values))) return;
     const appliesCurrencyToDrafts = await offerCurrencyToDrafts(values);
     await dispatch(saveBusiness(values, { appliesCurrencyToDrafts }));

@@ -28,7 +28,7 @@ export function SetupScreen({ onRestore }: { onRestore: () => void }): ReactElem
 
   const save = useOperation('Business not saved', async () => {
     const values = controller.validate();
-    if (values === null) return scrollRef.current?.scrollTo({ y: 0 });
+    if (values === null) return scrollRef.current?.scrollTo({ y: 0, animated: false });
     await dispatch(saveBusiness(values));
     haptics.playFeedback('success');
   });
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    marginRight: -16,
+    marginRight: -12,
     marginBottom: 8,
   },
   footer: { flexGrow: 1, justifyContent: 'space-between', gap: 16 },

@@ -16,6 +16,7 @@ import { EmptyState } from '../ui/empty-state';
 import { Figure } from '../ui/figure';
 import { GroupedList } from '../ui/grouped-list';
 import { IconButton } from '../ui/icon-button';
+import { PageTitle } from '../ui/page-title';
 import { Sheet } from '../ui/sheet';
 import { navigateBack, StackScreen } from '../ui/stack-screen';
 import { Text } from '../ui/text';
@@ -58,9 +59,7 @@ function ClientPage({ client }: { client: Client }): ReactElement {
   const header = (
     <>
       <View>
-        <Text role="heading" variant="headline">
-          {client.name}
-        </Text>
+        <PageTitle>{client.name}</PageTitle>
         <Text selectable color="textSecondary">
           {client.contact || 'No contact details'}
         </Text>

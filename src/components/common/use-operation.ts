@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { showToast } from '../ui/toast';
+import { hideToastWithTitle, showToast } from '../ui/toast';
 
 import { getUserMessage } from '@/lib/operation-error';
 import { useServices } from '@/services/services-context';
@@ -37,6 +37,7 @@ export function useOperation<Args extends unknown[] = []>(
     if (isPendingRef.current) return;
     isPendingRef.current = true;
     setIsPending(true);
+    hideToastWithTitle(failureTitle);
     try {
       await performRef.current(...args);
     } catch (error) {

@@ -31,6 +31,9 @@ const KIND_OPTIONS = COST_KINDS.map((kind) => ({
   label: kind === 'other' ? 'Other' : COST_KIND_LABELS[kind].singular,
 }));
 
+/** They share one line, and one message beneath it. */
+const AMOUNT_FIELDS = ['quantity', 'unit', 'unitCost'] as const;
+
 const DESCRIPTION_EXAMPLES: Record<CostKind, string> = {
   labour: 'Such as “Strip out and fit”',
   material: 'Such as “Copper pipe”',
@@ -75,6 +78,7 @@ export function CostLineFields({
 }: CostLineFieldsProps): ReactElement {
   const quantityRef = useRef<TextInput>(null);
   const labels = getAmountLabels(form);
+  const amountErrors = AMOUNT_FIELDS.flatMap((name) => getFieldProps(name).error ?? []);
 
   function applySavedCost({ kind, description, unit, unitCost }: SavedCost): void {
     const unitCostText = formatUnitCostInput(unitCost, context);
@@ -95,6 +99,7 @@ export function CostLineFields({
     <>
       {canChangeKind && (
         <ChipGroup
+          isWrapped
           label="Kind of cost"
           options={KIND_OPTIONS}
           value={form.kind}
@@ -122,6 +127,7 @@ export function CostLineFields({
           label={labels.quantity}
           {...DECIMAL_INPUT_PROPS}
           {...NEXT_FIELD_PROPS}
+          hidesMessage
           {...getFieldProps('quantity')}
         />
         {isTimedLabour(form) ? (
@@ -138,6 +144,7 @@ export function CostLineFields({
             autoCapitalize="none"
             autoCorrect={false}
             {...NEXT_FIELD_PROPS}
+            hidesMessage
             {...getFieldProps('unit')}
           />
         )}
@@ -145,10 +152,11 @@ export function CostLineFields({
           label={labels.unitCost}
           currency={context.currency}
           onSubmitEditing={onSubmit}
+          hidesMessage
           {...getFieldProps('unitCost')}
         />
       </Columns>
-      <FieldMessage hint={labels.hint} />
+      <FieldMessage error={amountErrors.join('\n')} hint={labels.hint} />
     </>
   );
 }

@@ -88,7 +88,10 @@ export function EstimateEditor({
     const { values, hasDetailsError } = validate();
     if (values === null) {
       haptics.playFeedback('error');
-      return scrollRef.current?.scrollTo({ y: hasDetailsError ? 0 : priceOffsetRef.current });
+      return scrollRef.current?.scrollTo({
+        y: hasDetailsError ? 0 : priceOffsetRef.current,
+        animated: false,
+      });
     }
     if (!(await confirmSentQuoteChange(values))) return;
     await dispatch(saveEstimate(values));

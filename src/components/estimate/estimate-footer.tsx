@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getProfitStyle } from '../common/profit-style';
 import { useMoneyFormatter } from '../common/use-money-formatter';
@@ -11,6 +11,8 @@ import type { Estimate } from '@/lib/pricing/estimate';
 import { useServices } from '@/services/services-context';
 import type { ColorName } from '@/theme';
 
+const NARROW_PHONE_WIDTH = 360;
+
 function FooterAmount({
   label,
   amount,
@@ -20,12 +22,13 @@ function FooterAmount({
   amount: string;
   color?: ColorName;
 }): ReactElement {
+  const { width } = useWindowDimensions();
   return (
     <View accessible aria-label={`${label}, ${amount}`}>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
-      <Text variant="heading" color={color}>
+      <Text variant={width < NARROW_PHONE_WIDTH ? 'button' : 'heading'} color={color}>
         {amount}
       </Text>
     </View>

@@ -5,6 +5,7 @@ import { CostLineList } from '../costs/cost-line-list';
 import { LockedJobNotice } from '../paywall/locked-job-notice';
 import { AmountRow } from '../ui/amount-row';
 import { Group } from '../ui/group';
+import { PageTitle } from '../ui/page-title';
 import { ScreenBody } from '../ui/screen-body';
 import { Section } from '../ui/section';
 import { StackScreen } from '../ui/stack-screen';
@@ -28,7 +29,7 @@ export function LockedEstimateScreen({ job }: { job: Job }): ReactElement {
     <StackScreen isModal title={`Estimate ${job.quoteRef}`}>
       <ScreenBody>
         <LockedJobNotice />
-        <Text variant="headline">{job.title}</Text>
+        <PageTitle>{job.title}</PageTitle>
         {job.scope !== '' && <Text color="textSecondary">{job.scope}</Text>}
         <Section title="Costs" amount={formatAmount(estimate.estimatedCost)}>
           <CostLineList

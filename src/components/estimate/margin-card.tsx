@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../ui/card';
 import { FieldMessage } from '../ui/field-message';
@@ -14,6 +14,8 @@ import { MARGIN_RULE, parseNumberField } from '@/lib/forms/number-fields';
 import { formatPercent } from '@/lib/numbers/format-number';
 import { convertMarginToMarkup } from '@/lib/pricing/estimate';
 import { useServices } from '@/services/services-context';
+
+const MIN_TITLE_WIDTH = 120;
 
 interface MarginCardProps {
   marginText: string;
@@ -31,6 +33,7 @@ export function MarginCard({
   children,
 }: MarginCardProps): ReactElement {
   const { locale } = useServices();
+  const { fontScale } = useWindowDimensions();
   const result = parseNumberField(marginText, MARGIN_RULE, locale.decimalSeparator);
   const marginPct = 'value' in result ? result.value : null;
   // The ruler stays where it was while the typed margin is invalid.
@@ -41,7 +44,7 @@ export function MarginCard({
   return (
     <Card>
       <View style={styles.header}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <Text variant="bodyStrong">Target margin</Text>
           <FieldMessage
             error={getFieldError(result)}
@@ -70,6 +73,6 @@ export function MarginCard({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  titles: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

@@ -80,7 +80,8 @@ export function MarginRuler({ marginPct, onChange }: MarginRulerProps): ReactEle
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        // iOS gives the ARIA role "slider" no trait.
+        accessibilityRole="adjustable"
         aria-label="Margin ruler"
         aria-valuemin={0}
         aria-valuemax={MAX_MARGIN_PCT}

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 
 import { useOperation } from '../common/use-operation';
 import { LockedJobNotice } from '../paywall/locked-job-notice';
-import { ReminderNotices } from '../reminders/reminder-notices';
+import { DueReminderNotice } from '../reminders/due-reminder-notice';
 import { Button } from '../ui/button';
 import { Columns } from '../ui/columns';
 import { useConfirmation } from '../ui/confirm-provider';
@@ -73,7 +73,7 @@ export function JobDetailScreen({ job }: { job: Job }): ReactElement {
         <JobSummary job={job} />
         {isLocked && <LockedJobNotice />}
         <QuoteNotice job={job} onRenew={isLocked ? undefined : () => changeStatus.run('draft')} />
-        <ReminderNotices job={job} isLocked={isLocked} />
+        <DueReminderNotice job={job} isLocked={isLocked} />
         <StatusStepper job={job} isLocked={isLocked} onSelect={changeStatus.run} />
         <Columns minColumnWidth={84} gap={8}>
           <TileButton

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { DeadlineSheet } from '../common/deadline-sheet';
 import { useOperation } from '../common/use-operation';
 import { useProGate } from '../paywall/use-pro-gate';
+import { NotificationPermissionNotice } from '../reminders/notification-permission-notice';
 import { ReminderSheet } from '../reminders/reminder-sheet';
 import { Group } from '../ui/group';
 import { useSheet } from '../ui/use-sheet';
@@ -45,6 +46,7 @@ export function JobDetails({ job, isLocked }: { job: Job; isLocked: boolean }): 
 
   return (
     <>
+      {reminder && job.declinedAt === null && <NotificationPermissionNotice reminder={reminder} />}
       <Group>
         <ValueRow
           label="Deadline"

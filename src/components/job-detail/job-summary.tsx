@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getProfitStyle } from '../common/profit-style';
 import { useMoneyFormatter } from '../common/use-money-formatter';
 import { Figure } from '../ui/figure';
+import { PageTitle } from '../ui/page-title';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
@@ -27,9 +28,7 @@ export function JobSummary({ job }: { job: Job }): ReactElement {
 
   return (
     <View>
-      <Text role="heading" variant="headline">
-        {job.title}
-      </Text>
+      <PageTitle>{job.title}</PageTitle>
       <Touchable
         role="link"
         onPress={() => router.navigate(`/clients/${job.clientId}`)}

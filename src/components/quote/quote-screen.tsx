@@ -91,6 +91,7 @@ function QuotePreview({ job, quote, isFromHistory }: QuotePreviewProps): ReactEl
         {isEditable && (
           <Field label="What the client sees">
             <ChipGroup
+              isWrapped
               label="Quote layout"
               options={LAYOUT_OPTIONS}
               value={job.quoteLayout}

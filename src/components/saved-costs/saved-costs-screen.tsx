@@ -33,13 +33,14 @@ export function SavedCostsScreen(): ReactElement {
 
   function renderRow(savedCost: SavedCost): ReactElement {
     const { kind, description, unit, unitCost, currency, useCount } = savedCost;
+    const cost = formatUnitCost(unitCost, currency, locale);
     const usage = formatCount(useCount, 'job');
     return (
       <ListRow
         leading={<IconTile {...COST_KIND_STYLES[kind]} />}
         title={description}
-        subtitle={unit ? `Used on ${usage}, unit: ${unit}` : `Used on ${usage}`}
-        amount={formatUnitCost(unitCost, currency, locale)}
+        subtitle={`Used on ${usage}`}
+        amount={unit ? `${cost} / ${unit}` : cost}
         onPress={() => {
           setSelectedCost(savedCost);
           sheet.openSheet();

@@ -5,6 +5,8 @@ import { SetupScreen } from '../business/setup-screen';
 import { LoadingScreen } from '../recovery/loading-screen';
 import { RecoveryScreen } from '../recovery/recovery-screen';
 
+import { useDeferredLink } from './use-deferred-link';
+
 import { useServices } from '@/services/services-context';
 import { selectIsDatabaseLoaded, selectLoadFailure } from '@/store/database/database-selectors';
 import { useAppSelector } from '@/store/hooks';
@@ -18,6 +20,7 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactElement 
   const isOnboarded = useAppSelector((state) => isLoaded && selectIsOnboarded(state));
   const [isRestoring, setIsRestoring] = useState(false);
   const hasLoadEnded = isLoaded || loadFailure !== null;
+  useDeferredLink(isOnboarded && !isRestoring);
 
   useEffect(() => {
     if (hasLoadEnded) application.hideSplashScreen();

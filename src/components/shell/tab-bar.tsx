@@ -7,7 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from '../ui/icon';
 import { RaisedTouchable } from '../ui/raised-touchable';
@@ -16,6 +16,9 @@ import { Touchable } from '../ui/touchable';
 
 import { useTheme } from '@/theme';
 
+/** iOS has no trait for a tab, so VoiceOver would not announce one as a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
 
@@ -23,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     const isSelected = state.routes[state.index]?.name === routeName;
     return (
       <Touchable
-        role="tab"
+        role={TAB_ROLE}
         aria-label={label}
         aria-selected={isSelected}
         onPress={() => navigation.navigate(routeName)}

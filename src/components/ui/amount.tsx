@@ -14,7 +14,7 @@ interface AmountProps {
 /** Money or a percentage in a row. It never shrinks, so the text beside it wraps instead. */
 export function Amount({ children, variant = 'bodyStrong', color }: AmountProps): ReactElement {
   return (
-    <Text variant={variant} color={color} align="right" style={styles.amount}>
+    <Text variant={variant} color={color} style={styles.amount}>
       {children}
     </Text>
   );

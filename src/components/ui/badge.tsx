@@ -20,7 +20,7 @@ export function Badge({ label, tone, icon }: BadgeProps): ReactElement {
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} color={text} size={12} />}
-      <Text variant="caption" color={text}>
+      <Text variant="caption" color={text} maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </View>

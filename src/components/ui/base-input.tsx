@@ -8,7 +8,7 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { SheetContext } from './sheet-context';
 
@@ -37,7 +37,9 @@ export function BaseInput({
   const [focusesOnOpening] = useState(autoFocus);
   const hasSheetOpened = sheet?.hasOpened ?? false;
   useEffect(() => {
-    if (focusesOnOpening && hasSheetOpened) inputRef.current?.focus();
+    if (!focusesOnOpening || !hasSheetOpened) return;
+    const isTypingElsewhere = Boolean(TextInput.State.currentlyFocusedInput());
+    if (!isTypingElsewhere) inputRef.current?.focus();
   }, [focusesOnOpening, hasSheetOpened]);
 
   // A sheet rises with the keyboard only for the sheet library's own input.
@@ -50,7 +52,10 @@ export function BaseInput({
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.profitFill}
+      cursorColor={colors.profitFill}
+      selectionHandleColor={colors.profitFill}
+      // Android paints this colour behind the selection as it is; iOS lightens it first.
+      selectionColor={Platform.OS === 'android' ? colors.textSelection : colors.profitFill}
       style={[styles.input, { color: colors.textPrimary }, style]}
       {...props}
     />

@@ -20,7 +20,7 @@ interface ChipGroupProps<Value> {
   options: ChipOption<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
-  /** Wraps onto more lines instead of scrolling. */
+  /** Fills the width, and wraps onto more lines instead of scrolling. */
   isWrapped?: boolean;
 }
 
@@ -53,6 +53,7 @@ export function ChipGroup<Value extends string>({
             }}
             style={[
               styles.chip,
+              isWrapped && styles.fillingChip,
               { backgroundColor: isSelected ? colors.textPrimary : colors.surface },
             ]}
           >
@@ -74,7 +75,8 @@ export function ChipGroup<Value extends string>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', gap: 8 },
-  wrapped: { flexWrap: 'wrap' },
+  wrapped: { flexWrap: 'wrap', gap: 6 },
+  fillingChip: { flexGrow: 1, paddingHorizontal: 6 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button } from './button';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 import { useBackHandler } from './use-back-handler';
 
 import { RADII, SPACING, TRANSITION_MS, useTheme } from '@/theme';
@@ -31,7 +32,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { colors } = useTheme();
   useBackHandler(true, () => onAnswer(false));
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <Animated.View

@@ -1,7 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { type ReactElement } from 'react';
 
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 interface FieldMessageProps {
   error?: string;
@@ -11,9 +11,7 @@ interface FieldMessageProps {
 
 /** The error beneath a field, or its hint while there is no error. */
 export function FieldMessage({ error, hint, align }: FieldMessageProps): ReactElement | null {
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   if (error) {
     return (

@@ -8,6 +8,8 @@ export interface FieldProps {
   label: string;
   error?: string;
   hint?: string;
+  /** For a narrow field, whose form shows the message across the full width. */
+  hidesMessage?: boolean;
 }
 
 /** Puts a label above a control and its message below. */
@@ -15,6 +17,7 @@ export function Field({
   label,
   error,
   hint,
+  hidesMessage = false,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   return (
@@ -23,7 +26,7 @@ export function Field({
         {label}
       </Text>
       {children}
-      <FieldMessage error={error} hint={hint} />
+      {!hidesMessage && <FieldMessage error={error} hint={hint} />}
     </View>
   );
 }

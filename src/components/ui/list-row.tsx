@@ -30,16 +30,17 @@ export function ListRow({
   onPress,
 }: ListRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const maxLineCount = Math.max(2, Math.round(2 * fontScale));
   return (
     <Row label={[title, subtitle, amount].filter(Boolean).join(', ')} onPress={onPress}>
       {leading}
       <View style={styles.content}>
         <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={maxLineCount}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+            <Text variant="secondary" color="textSecondary" numberOfLines={maxLineCount}>
               {subtitle}
             </Text>
           ) : null}

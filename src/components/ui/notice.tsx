@@ -8,6 +8,7 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 import { TONE_COLORS, type Tone } from './tones';
 import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
 
 import { RADII, useTheme } from '@/theme';
 
@@ -34,6 +35,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { text, background } = TONE_COLORS[tone];
+  useAnnouncement(tone === 'error' ? message : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} color={text} />

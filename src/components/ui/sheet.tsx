@@ -3,6 +3,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import {
   useCallback,
@@ -59,6 +60,12 @@ export function Sheet({ controller, title, children, hasList = false }: SheetPro
     (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,
     [requestClose],
   );
+
+  // Sheets render above every route, so one would stay over the screen that a link opens.
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (isOpen) return navigation.addListener('blur', () => void requestClose());
+  }, [isOpen, navigation, requestClose]);
 
   useHiddenBackground(isOpen || isOnScreen);
   useBackHandler(isOpen, requestClose);

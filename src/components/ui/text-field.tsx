@@ -15,10 +15,11 @@ export function TextField({
   label,
   error,
   hint,
+  hidesMessage,
   ...inputProps
 }: FieldProps & InputBoxProps): ReactElement {
   return (
-    <Field label={label} error={error} hint={hint}>
+    <Field label={label} error={error} hint={hint} hidesMessage={hidesMessage}>
       <InputBox label={label} isInvalid={error !== undefined} {...inputProps} />
     </Field>
   );

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -28,12 +29,12 @@ interface ToastOptions {
   action?: LabelledAction;
 }
 
-let hasVisibleAction = false;
+let latestToast: ToastOptions | null = null;
 
 export function showToast(options: ToastOptions): void {
   const { title, message, action } = options;
   AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
-  hasVisibleAction = action !== undefined;
+  latestToast = options;
   Toast.show({
     type: 'card',
     props: options,
@@ -45,8 +46,11 @@ export function showToast(options: ToastOptions): void {
 
 /** Undo and Retry belong to the screen that offered them. */
 export function hideActionToast(): void {
-  if (hasVisibleAction) Toast.hide();
-  hasVisibleAction = false;
+  if (latestToast?.action) Toast.hide();
+}
+
+export function hideToastWithTitle(title: string): void {
+  if (latestToast?.title === title) Toast.hide();
 }
 
 function ToastCard({ type, title, message, action }: ToastOptions): ReactElement {
@@ -92,11 +96,14 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  // The toast library avoids the keyboard on iOS only.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   return (
     <Toast
       config={TOAST_CONFIG}
       topOffset={insets.top + TOP_OFFSET}
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
+      avoidKeyboard={false}
     />
   );
 }
