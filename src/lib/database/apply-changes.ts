@@ -31,7 +31,9 @@ function updateCollection<T extends { id: string }>(
   deletedIds: string[] = [],
 ): Collection<T> {
   if (records.length === 0 && deletedIds.length === 0) return collection;
-  const updatedCollection = { ...collection };
+  // In the benchmark, a spread of hundreds of keys takes five times as long as this loop.
+  const updatedCollection: Record<string, T> = {};
+  for (const id of Object.keys(collection)) updatedCollection[id] = collection[id] as T;
   for (const record of records) updatedCollection[record.id] = record;
   for (const id of deletedIds) delete updatedCollection[id];
   return updatedCollection;
