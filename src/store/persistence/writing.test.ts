@@ -3,31 +3,25 @@ import {
   openDeviceStorage,
   readDisk,
 } from '../../../tests/faults/support/device-storage';
-import { buildEstimateValues } from '../../../tests/faults/support/estimate-values';
+import { findBrokenReferences, parseDisk } from '../../../tests/faults/support/storage-invariants';
 import { buildClient, buildJob, buildJobs } from '../../../tests/support/builders';
 import { createTestServices } from '../../../tests/support/create-test-services';
 import { createTestStore, launchStore } from '../../../tests/support/create-test-store';
-import { UK_LOCALE } from '../../../tests/support/locales';
+import { buildEstimateForm, saveNewJob } from '../../../tests/support/estimate-builders';
 import { commitChanges } from '../database/database-thunks';
-import { autosaveEstimate, saveEstimate } from '../estimate/estimate-thunks';
+import { autosaveEstimate } from '../estimate/estimate-thunks';
 import { deleteJob, updateJobDetails } from '../jobs/job-thunks';
 import { updatePrefs } from '../prefs/prefs-thunks';
 
 import { encodeRecord } from './record-codec';
 
-import { createFormFromJob } from '@/lib/estimate/create-estimate-form';
-
 const MAX_VALUE_BYTES = 1_900_000;
 
 beforeEach(() => jest.useFakeTimers());
 
-function buildForm(scope = '') {
-  return createFormFromJob(buildJob({ scope }), buildClient(), UK_LOCALE);
-}
-
 /** Returns a form whose stored value has exactly `byteCount` bytes. */
 function buildFormOfSize(byteCount) {
-  const form = { ...buildForm('x'.repeat(1_000)), costLines: [] };
+  const form = buildEstimateForm({ scope: 'x'.repeat(1_000), costLines: [] });
   const record = { id: form.jobId, form, updatedAt: new Date().toISOString() };
   const missingByteCount = byteCount - encodeRecord('unsavedEstimates', record).length;
   return { ...form, scope: form.scope + 'x'.repeat(missingByteCount) };
@@ -62,7 +56,7 @@ test('a change is not shown until its write has succeeded', async () => {
 test('a save whose write fails rejects with the cause', async () => {
   const { store, services } = await createTestStore();
   services.storage.failsWrites = true;
-  await expect(store.dispatch(saveEstimate(buildEstimateValues()))).rejects.toMatchObject({
+  await expect(saveNewJob(store)).rejects.toMatchObject({
     code: 'storageWriteFailed',
   });
 });
@@ -79,24 +73,21 @@ test('a failed change is not stored by the next save', async () => {
 test('the records of a partly written save are removed again', async () => {
   const { store, services } = await createTestStore();
   failAfterWriting(services.storage, 'jobs');
-  await expect(store.dispatch(saveEstimate(buildEstimateValues()))).rejects.toThrow();
+  await expect(saveNewJob(store)).rejects.toThrow();
   const { jobs, clients } = (await launchStore(services)).getDatabase();
   expect([jobs, clients]).toEqual([{}, {}]);
 });
 
 test('two saves at once are both stored, with different references', async () => {
   const { store, services } = await createTestStore();
-  await Promise.all(
-    ['a', 'b'].map((id) => store.dispatch(saveEstimate(buildEstimateValues({ id })))),
-  );
+  await Promise.all(['a', 'b'].map((id) => saveNewJob(store, { jobId: id })));
   const { jobs } = (await launchStore(services)).getDatabase();
   expect([jobs.a.quoteRef, jobs.b.quoteRef]).toEqual(['Q-0001', 'Q-0002']);
 });
 
 test('the same new job saved twice at once takes one quote number', async () => {
   const { store, getDatabase } = await createTestStore();
-  const values = buildEstimateValues();
-  await Promise.all([store.dispatch(saveEstimate(values)), store.dispatch(saveEstimate(values))]);
+  await Promise.all([saveNewJob(store), saveNewJob(store)]);
   expect(getDatabase().nextQuoteNumber).toBe(2);
 });
 
@@ -109,13 +100,16 @@ test('an edit writes only the key of its job', async () => {
 test('a value of exactly the size limit is stored', async () => {
   const { store, services } = await createTestStore();
   await store.dispatch(autosaveEstimate(buildFormOfSize(MAX_VALUE_BYTES)));
-  const value = services.storage.values.get('quotewright/unsavedEstimates/job-1');
+  const value = services.storage.values.get('quotewright/unsavedEstimates/new-job');
   expect(value).toHaveLength(MAX_VALUE_BYTES);
 });
 
 test.each([
   ['one byte over the size limit', () => buildFormOfSize(MAX_VALUE_BYTES + 1)],
-  ['over the size limit in bytes but not in characters', () => buildForm('漢'.repeat(700_000))],
+  [
+    'over the size limit in bytes but not in characters',
+    () => buildEstimateForm({ scope: '漢'.repeat(700_000) }),
+  ],
 ])('a value %s is refused before any write', async (_description, createForm) => {
   const { store, services } = await createTestStore();
   await expect(store.dispatch(autosaveEstimate(createForm()))).rejects.toMatchObject({
@@ -132,7 +126,7 @@ test('a record that violates its schema is refused before any write', async () =
 
 test('a new job is written after the quote counter and its client', async () => {
   const { store, services } = await createTestStore();
-  await store.dispatch(saveEstimate(buildEstimateValues({ costLines: [] })));
+  await saveNewJob(store, { costLines: [] });
   const tables = services.storage.writtenKeys.map((key) => key.split('/')[1]);
   expect(tables).toEqual(['nextQuoteNumber', 'clients', 'jobs']);
 });
@@ -170,11 +164,26 @@ test('a save retried after a failed iOS manifest write survives a restart', asyn
   expect(readDisk(disk).has('quotewright/jobs/job-2')).toBe(true);
 });
 
+test('a kill during a retry on iOS leaves no job whose client is unlisted', async () => {
+  const { store, storage, disk } = await launchOnDevice({ jobs: buildJobs(1) });
+  const upserts = {
+    clients: [buildClient({ id: 'other' })],
+    jobs: [buildJob({ clientId: 'other' })],
+  };
+  const changeClient = commitChanges(() => ({ upserts }));
+  // Step 0 writes the file of the client, and step 1 writes the manifest.
+  storage.fault = { kind: 'fullDisk', stepIndex: 1 };
+  await expect(store.dispatch(changeClient)).rejects.toThrow();
+  storage.fault = { kind: 'kill', stepIndex: storage.stepCount + 2 };
+  await Promise.race([store.dispatch(changeClient), storage.killed]);
+  expect(findBrokenReferences(parseDisk(disk))).toEqual([]);
+});
+
 test('the quote number of a failed save that reached storage is not issued again', async () => {
   const { store, services, getDatabase } = await createTestStore();
   failAfterWriting(services.storage, 'jobs');
-  await expect(store.dispatch(saveEstimate(buildEstimateValues({ id: 'a' })))).rejects.toThrow();
-  await store.dispatch(saveEstimate(buildEstimateValues({ id: 'b' })));
+  await expect(saveNewJob(store, { jobId: 'a' })).rejects.toThrow();
+  await saveNewJob(store, { jobId: 'b' });
   expect(getDatabase().jobs.b.quoteRef).toBe('Q-0002');
 });
 
@@ -182,7 +191,7 @@ test('the quote number of a deleted job is not issued again after a restart', as
   const { store, services } = await createTestStore({ jobs: buildJobs(1) });
   await store.dispatch(deleteJob('job-1'));
   const restartedApp = await launchStore(services);
-  await restartedApp.store.dispatch(saveEstimate(buildEstimateValues({ id: 'a' })));
+  await saveNewJob(restartedApp.store, { jobId: 'a' });
   expect(restartedApp.getDatabase().jobs.a.quoteRef).toBe('Q-0002');
 });
 
@@ -200,7 +209,7 @@ test('the first commit stores a repaired quote counter', async () => {
 
 test('every stored value carries the schema version', async () => {
   const { store, services } = await createTestStore();
-  await store.dispatch(saveEstimate(buildEstimateValues()));
+  await saveNewJob(store);
   const versions = [...services.storage.values.values()].map(
     (value) => JSON.parse(value).schemaVersion,
   );

@@ -6,11 +6,8 @@ import {
   buildJob,
   buildSavedCost,
 } from '../../support/builders';
-import { UK_LOCALE } from '../../support/locales';
+import { buildEstimateForm, parseEditorForm } from '../../support/estimate-builders';
 
-import { buildEstimateValues } from './estimate-values';
-
-import { createFormFromJob } from '@/lib/estimate/create-estimate-form';
 import { canChangeStatus, canRecordActuals } from '@/lib/jobs/job-status';
 import { restoreBackup } from '@/store/backup/restore-thunks';
 import { saveBusiness } from '@/store/business/business-thunks';
@@ -37,17 +34,18 @@ function buildSaveCommand(jobId, { clients }, random, label) {
   const costLines = COST_DESCRIPTIONS.slice(0, random.pickItem([0, 1, 5])).map((description) =>
     buildCostLine({ description, unitCost: random.getInteger(1, 99) }),
   );
-  const values = buildEstimateValues({
-    id: jobId,
+  const form = buildEstimateForm({
+    jobId,
     title: label,
     costLines,
     client: { id: client?.id ?? null, name: client?.name ?? label, contact: client?.contact ?? '' },
   });
-  return { thunk: saveEstimate(values), isApplied: ({ jobs }) => jobs[jobId]?.title === label };
+  const thunk = saveEstimate(parseEditorForm(form).values);
+  return { thunk, isApplied: ({ jobs }) => jobs[jobId]?.title === label };
 }
 
 function buildAutosaveCommand(label, scope) {
-  const form = createFormFromJob(buildJob({ id: label, scope }), buildClient(), UK_LOCALE);
+  const form = buildEstimateForm({ jobId: label, scope });
   return {
     thunk: autosaveEstimate(form),
     isApplied: ({ unsavedEstimates }) => label in unsavedEstimates,
