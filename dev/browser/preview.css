@@ -15,6 +15,15 @@ textarea {
   overflow: clip;
 }
 
+/*
+ * A covered screen keeps its layout on a phone. Without one, FlashList measures each row as zero
+ * high and mounts them all.
+ */
+#root [style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Phones overlay their scroll indicators instead of reserving width for them. */
 * {
   scrollbar-width: none;

@@ -31,7 +31,6 @@ export function RootStack(): ReactElement {
           headerShown: false,
           animation: isMotionReduced ? 'fade' : 'default',
           contentStyle: { backgroundColor: colors.screenBackground },
-          freezeOnBlur: true,
         }}
       >
         <Stack.Screen name="(tabs)" />

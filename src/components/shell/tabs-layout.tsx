@@ -6,7 +6,7 @@ import { TabBar } from './tab-bar';
 export function TabsLayout(): ReactElement {
   return (
     <Tabs
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="index" />
