@@ -36,12 +36,26 @@ const parsedRecords = new WeakSet<object>();
 /** Returns `value` without its unknown fields, or null when it violates the schema of `table`. */
 export function parseRecord(table: TableName, value: unknown): object | number | null {
   const record = RECORD_SCHEMAS[table].safeParse(value).data ?? null;
-  if (record instanceof Object) parsedRecords.add(record);
+  if (isObject(record)) parsedRecords.add(record);
   return record;
 }
 
-/** Throws a `ZodError` when `record` violates the schema of `table`. */
-export function validateRecord(table: TableName, record: unknown): void {
-  const isParsed = record instanceof Object && parsedRecords.has(record);
-  if (!isParsed) RECORD_SCHEMAS[table].parse(record);
+/**
+ * Throws a `ZodError` when `record` violates the schema of `table`. A field that it shares with
+ * `storedRecord`, its previous version, was checked when that version was written.
+ */
+export function validateRecord(table: TableName, record: unknown, storedRecord: unknown): void {
+  const schema = RECORD_SCHEMAS[table];
+  if (isObject(record) && parsedRecords.has(record)) return;
+  if (!('shape' in schema && isObject(record) && isObject(storedRecord))) {
+    schema.parse(record);
+    return;
+  }
+  for (const [name, fieldSchema] of Object.entries(schema.shape)) {
+    if (record[name] !== storedRecord[name]) fieldSchema.parse(record[name], { path: [name] });
+  }
+}
+
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
 }

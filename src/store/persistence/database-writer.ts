@@ -40,7 +40,9 @@ export function createDatabaseWriter(
     }
     return [...addressesByKey].map(([key, address]) => {
       const record = getRecordAt(database, address);
-      return { address, key, value: record === null ? null : encodeRecord(address.table, record) };
+      const storedRecord = getRecordAt(storedDatabase, address);
+      const value = record === null ? null : encodeRecord(address.table, record, storedRecord);
+      return { address, key, value };
     });
   }
 

@@ -22,8 +22,12 @@ export type DecodedRecord =
   | { status: 'newerVersion' };
 
 /** Throws when `record` violates the schema of `table` or could not be read back. */
-export function encodeRecord(table: TableName, record: unknown): string {
-  validateRecord(table, record);
+export function encodeRecord(
+  table: TableName,
+  record: unknown,
+  storedRecord: unknown = null,
+): string {
+  validateRecord(table, record, storedRecord);
   const value = JSON.stringify({ schemaVersion: SCHEMA_VERSION, record });
   const byteCount = countUtf8Bytes(value);
   if (byteCount > MAX_VALUE_BYTES) {

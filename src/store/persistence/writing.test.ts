@@ -118,7 +118,14 @@ test.each([
   expect(services.storage.writtenKeys).toEqual([]);
 });
 
-test('a record that violates its schema is refused before any write', async () => {
+test('a new record that violates its schema is refused before any write', async () => {
+  const { store, services } = await createTestStore();
+  const upserts = { clients: [buildClient({ name: '' })] };
+  await expect(store.dispatch(commitChanges(() => ({ upserts })))).rejects.toThrow();
+  expect(services.storage.writtenKeys).toEqual([]);
+});
+
+test('an edit that violates its schema is refused before any write', async () => {
   const { store, services } = await createTestStore({ jobs: buildJobs(1) });
   await expect(store.dispatch(updateJobDetails('job-1', { deadline: 'soon' }))).rejects.toThrow();
   expect(services.storage.writtenKeys).toEqual([]);
