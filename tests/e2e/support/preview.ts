@@ -62,10 +62,6 @@ export function getScheduledNotifications(page: Page) {
   return page.evaluate(() => window.preview.controller.getScheduledNotifications());
 }
 
-export function getAnalyticsEvents(page: Page) {
-  return page.evaluate(() => window.preview.controller.getAnalyticsEvents());
-}
-
 /** Waits for the share sheet, closes it and returns the file that it offered. */
 export async function receiveSharedFile(page: Page): Promise<PreviewFile> {
   const shareSheet = page.getByRole('dialog', { name: 'Share sheet' });
