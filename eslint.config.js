@@ -61,10 +61,17 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/', '**/expo-env.d.ts'] },
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/internal-regex': '^@/', 'import/resolver': { typescript: true } },
     rules: {
       'no-nested-ternary': 'error',
-      'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'always' }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc' },
+          'newlines-between': 'always',
+        },
+      ],
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },

@@ -2,7 +2,7 @@ import { BillingError, type BillingService, type SubscriptionStatus } from '@/se
 
 export type BillingOutcome = 'succeed' | 'slow' | 'unreachable' | 'refuse' | 'unavailable';
 
-export interface FakeBilling extends BillingService {
+interface FakeBilling extends BillingService {
   outcome: BillingOutcome;
   /** What the app store holds for this user. */
   subscription: SubscriptionStatus;

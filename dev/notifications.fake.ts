@@ -4,7 +4,7 @@ import type {
   ScheduledNotification,
 } from '@/services/notifications';
 
-export interface FakeNotifications extends NotificationService {
+interface FakeNotifications extends NotificationService {
   permission: NotificationPermission;
   /** The user's answer to the system prompt. */
   promptResponse: 'granted' | 'denied';

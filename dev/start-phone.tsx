@@ -1,6 +1,7 @@
+import type { ReactNode } from 'react';
+
 import { createDeviceServices } from '@/adapters/device-services';
 import { AppRoot } from '@/app-root';
-import type { ReactNode } from 'react';
 
 import { ScenarioHandle } from './controls/scenario-handle';
 import { startScenario } from './scenario/start-scenario';

@@ -38,7 +38,7 @@ const lightColors = {
 };
 
 export type ColorName = keyof typeof lightColors;
-export type Palette = Record<ColorName, string>;
+type Palette = Record<ColorName, string>;
 
 const darkColors: Palette = {
   ...lightColors,
@@ -70,7 +70,7 @@ const darkColors: Palette = {
   otherSurface: '#333635',
 };
 
-export interface Theme {
+interface Theme {
   colorScheme: 'light' | 'dark';
   colors: Palette;
 }

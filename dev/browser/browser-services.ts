@@ -1,7 +1,8 @@
+import Constants from 'expo-constants';
+
 import { systemClock } from '@/adapters/clock';
 import { consoleLogger } from '@/adapters/logger';
 import type { Application } from '@/services/application';
-import Constants from 'expo-constants';
 
 import type { PlatformServices } from '../scenario/start-scenario';
 import { createFakeSystemSearch } from '../system-search.fake';

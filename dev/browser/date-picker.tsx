@@ -1,7 +1,8 @@
-import type { DatePickerProps } from '@/services/native-views';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useEffect, useRef, type ChangeEvent, type ReactNode } from 'react';
+
+import type { DatePickerProps } from '@/services/native-views';
 
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 

@@ -1,6 +1,7 @@
-import type { HtmlViewProps } from '@/services/native-views';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+
+import type { HtmlViewProps } from '@/services/native-views';
 
 const VIEWPORT_WIDTH_PATTERN = /<meta name="viewport" content="[^"]*width=(\d+)/;
 

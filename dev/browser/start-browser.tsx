@@ -1,6 +1,7 @@
-import { AppRoot } from '@/app-root';
 import type { ReactNode } from 'react';
 import { TextInput } from 'react-native';
+
+import { AppRoot } from '@/app-root';
 
 import { ScenarioHandle } from '../controls/scenario-handle';
 import { startScenario } from '../scenario/start-scenario';

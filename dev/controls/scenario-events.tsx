@@ -1,6 +1,7 @@
-import type { ScheduledNotification } from '@/services/notifications';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+
+import type { ScheduledNotification } from '@/services/notifications';
 
 import type { ScenarioController } from '../scenario/start-scenario';
 

@@ -1,6 +1,6 @@
 import type { SampleCost } from './sample-job';
 
-export interface JobTemplate {
+interface JobTemplate {
   titles: string[];
   scope: string;
   costs: SampleCost[];

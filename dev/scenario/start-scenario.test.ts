@@ -1,5 +1,6 @@
-import { readDatabase } from '@/store/persistence/read-database';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { readDatabase } from '@/store/persistence/read-database';
 
 import { createFakeStorage } from '../storage.fake';
 import { createFakeSystemSearch } from '../system-search.fake';

@@ -5,9 +5,9 @@ import ClockIcon from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 
-import { consoleLogger } from './logger';
-
 import type { DatePickerProps } from '@/services/native-views';
+
+import { consoleLogger } from './logger';
 
 export function DatePicker(props: DatePickerProps): ReactNode {
   return Platform.OS === 'ios' ? <InlinePicker {...props} /> : <DialogButton {...props} />;

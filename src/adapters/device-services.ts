@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import type { Services } from '@/services/services';
+
 import { createAnalytics } from './analytics';
 import { createApplication } from './application';
 import { unavailableBilling } from './billing';
@@ -16,8 +18,6 @@ import { consoleLogger } from './logger';
 import { createNotificationService } from './notifications';
 import { createPrinter } from './printer';
 import { createSystemSearch } from './system-search';
-
-import type { Services } from '@/services/services';
 
 /** Call once, before the first render: it holds the splash screen and registers native handlers. */
 export function createDeviceServices(): Services {

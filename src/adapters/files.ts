@@ -2,9 +2,9 @@ import { File } from 'expo-file-system';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import type { ExportCache } from './export-cache';
-
 import type { ExportFileType, FileService } from '@/services/files';
+
+import type { ExportCache } from './export-cache';
 
 const SHARING_OPTIONS: Record<ExportFileType, SharingOptions> = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },

@@ -1,11 +1,11 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 
-import type { ExportCache } from './export-cache';
-
 import { PAGE_MARGIN_POINTS, PAPER_DIMENSIONS } from '@/lib/quote/paper';
 import type { PaperSize } from '@/lib/quote/quote-document';
 import type { Printer } from '@/services/printer';
+
+import type { ExportCache } from './export-cache';
 
 export const PDF_TIMEOUT_MS = 30_000;
 

@@ -1,12 +1,12 @@
 import * as QuickActions from 'expo-quick-actions';
 
+import type { Logger } from '@/services/logger';
+import type { SystemSearch } from '@/services/system-search';
+
 import { loadSystemSearchModule } from '../../modules/system-search';
 
 import { createLauncherSearch } from './system-search/launcher-search';
 import { createSpotlightSearch } from './system-search/spotlight-search';
-
-import type { Logger } from '@/services/logger';
-import type { SystemSearch } from '@/services/system-search';
 
 /**
  * Call once per JavaScript runtime: the result takes the request that launched the app. Without

@@ -20,7 +20,7 @@ const USER_MESSAGES = {
     'That file could not be read. Choose a Quotewright backup that is saved on this phone.',
 } as const;
 
-export type OperationErrorCode = keyof typeof USER_MESSAGES;
+type OperationErrorCode = keyof typeof USER_MESSAGES;
 
 /** An expected failure of a user operation. No data has changed when it is thrown. */
 export class OperationError extends Error {

@@ -1,3 +1,5 @@
+import type { DeviceLocale } from '@/lib/locale/device-locale';
+
 import type { Analytics } from './analytics';
 import type { Application } from './application';
 import type { BillingService } from './billing';
@@ -11,8 +13,6 @@ import type { NotificationService } from './notifications';
 import type { Printer } from './printer';
 import type { KeyValueStorage } from './storage';
 import type { SystemSearch } from './system-search';
-
-import type { DeviceLocale } from '@/lib/locale/device-locale';
 
 /** Every dependency on the device or the network. An entry point builds one and injects it. */
 export interface Services {

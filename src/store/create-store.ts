@@ -1,6 +1,8 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 
+import type { Services } from '@/services/services';
+
 import { selectDatabase } from './database/database-selectors';
 import { databaseSlice } from './database/database-slice';
 import { createCommitQueue } from './persistence/commit-queue';
@@ -8,8 +10,6 @@ import { createPersistConfig, type WriteResult } from './persistence/persist-con
 import { createStorageEngine } from './persistence/storage-engine';
 import { createSessionState, sessionSlice } from './session/session-slice';
 import type { AppStore, ThunkDependencies } from './store-types';
-
-import type { Services } from '@/services/services';
 
 /** Creates the store and starts loading the database. */
 export function createStore(services: Services): AppStore {

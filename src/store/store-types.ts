@@ -1,11 +1,11 @@
 import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 
+import type { Services } from '@/services/services';
+
 import type { DatabaseState } from './database/database-slice';
 import type { EnqueueCommit } from './persistence/commit-queue';
 import type { StorageEngine } from './persistence/storage-engine';
 import type { SessionState } from './session/session-slice';
-
-import type { Services } from '@/services/services';
 
 export interface RootState {
   database: DatabaseState;

@@ -1,8 +1,8 @@
+import * as costLabels from '@/lib/jobs/cost-labels';
+
 import { buildJob } from '../support/builders';
 import { renderApp } from '../support/render-app';
 import { advanceTime, typeText } from '../support/user-actions';
-
-import * as costLabels from '@/lib/jobs/cost-labels';
 
 test.each(['Job title', 'Target margin', 'Your price', 'Tax rate'])(
   'typing in "%s" re-renders no cost row',

@@ -1,4 +1,13 @@
-import { expect, openApp, press, printToPdf, receiveSharedFile, test } from './support';
+import {
+  chooseOption,
+  fillFields,
+  expect,
+  openApp,
+  press,
+  printToPdf,
+  receiveSharedFile,
+  test,
+} from './support';
 
 async function printQuote(page, jobId) {
   await openApp(page, { sampleData: 'awkwardContent', plan: 'pro', path: `/jobs/${jobId}/quote` });
@@ -35,4 +44,19 @@ test('a long scope flows over pages before the total', async ({ page }) => {
 
   expect(pdf.pageCount).toBeGreaterThan(1);
   expect(pdf.text).toContain('£3,243.85');
+});
+
+test('six items with a deposit and terms fit on one page', async ({ page }) => {
+  await openApp(page, {
+    sampleData: 'typicalYear',
+    plan: 'pro',
+    path: '/jobs/new?copyOf=flat-4-bathroom',
+  });
+  await fillFields(page, { Deposit: '30' });
+  await press(page, 'Save job');
+  await chooseOption(page, 'Each item');
+  await expect(page.getByRole('radio', { name: 'Each item' })).toBeChecked();
+  await press(page, 'Share');
+
+  expect((await printToPdf(page, await receiveSharedFile(page))).pageCount).toBe(1);
 });

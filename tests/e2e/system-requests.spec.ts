@@ -1,4 +1,13 @@
-import { expect, getButton, getScheduledNotifications, openApp, press, simulateNotificationTap, simulateSearchRequest, test } from './support';
+import {
+  expect,
+  getButton,
+  getScheduledNotifications,
+  openApp,
+  press,
+  simulateNotificationTap,
+  simulateSearchRequest,
+  test,
+} from './support';
 
 test('a search request from the scenario controls opens its results', async ({ page }) => {
   await openApp(page, { sampleData: 'typicalYear', path: '/settings' });

@@ -1,15 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { createFakeStorage } from '../../dev/storage.fake';
-import { createTestServices } from '../support/create-test-services';
-import { launchStore } from '../support/create-test-store';
-
 import { BACKUP_TABLES } from '@/lib/backup/backup-format';
 import { parseBackup } from '@/lib/backup/parse-backup';
 import { RECORD_SCHEMAS } from '@/lib/database/record-schemas';
 import { getRecordAt } from '@/store/persistence/diff-database';
 import { parseStorageKey } from '@/store/persistence/storage-keys';
+
+import { createFakeStorage } from '../../dev/storage.fake';
+import { createTestServices } from '../support/create-test-services';
+import { launchStore } from '../support/create-test-store';
 
 // Phones hold data in these formats. Never edit a fixture: add a migration and a new fixture.
 

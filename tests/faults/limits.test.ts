@@ -1,8 +1,3 @@
-import { buildCostLine, buildJob, buildSavedCost, buildSentJob } from '../support/builders';
-import { createTestStore, launchStore } from '../support/create-test-store';
-import { buildEstimateForm, parseEditorForm, saveNewJob } from '../support/estimate-builders';
-import { UK_LOCALE } from '../support/locales';
-
 import {
   createBusinessForm,
   getInitialBusinessValues,
@@ -21,6 +16,11 @@ import { updateJobDetails } from '@/store/jobs/job-thunks';
 import { changeJobStatus } from '@/store/jobs/status-thunks';
 import { setReminder } from '@/store/reminders/reminder-thunks';
 import { updateSavedCost } from '@/store/saved-costs/saved-cost-thunks';
+
+import { buildCostLine, buildJob, buildSavedCost, buildSentJob } from '../support/builders';
+import { createTestStore, launchStore } from '../support/create-test-store';
+import { buildEstimateForm, parseEditorForm, saveNewJob } from '../support/estimate-builders';
+import { UK_LOCALE } from '../support/locales';
 
 const MAX_AMOUNT = '999999999999';
 const ABOVE_MAX_AMOUNT = '999999999999.01';

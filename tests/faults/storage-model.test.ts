@@ -1,3 +1,5 @@
+import { updatePrefs } from '@/store/prefs/prefs-thunks';
+
 import { createRandom } from '../../dev/sample-data/random';
 import { createTestServices } from '../support/create-test-services';
 import { launchStore } from '../support/create-test-store';
@@ -6,8 +8,6 @@ import { launchCheckedApp } from './support/checked-app';
 import { copyDisk, createDisk, FAULT_KINDS, openDeviceStorage } from './support/device-storage';
 import { findUnexpectedKeys } from './support/storage-invariants';
 import { generateOperation, OPERATION_GENERATORS } from './support/user-operations';
-
-import { updatePrefs } from '@/store/prefs/prefs-thunks';
 
 const SEEDS = [1, 2, 3];
 const ROUND_COUNT = 2;

@@ -1,9 +1,9 @@
-import { buildBusinessProfile, buildClient } from './builders';
-
 import { applyChanges } from '@/lib/database/apply-changes';
 import { EMPTY_DATABASE } from '@/lib/database/database';
 import { DEFAULT_APP_PREFS } from '@/lib/prefs/app-prefs';
 import { parseQuoteNumber } from '@/lib/quote/quote-ref';
+
+import { buildBusinessProfile, buildClient } from './builders';
 
 /** A business that has finished setup. Pass `business: null` for a fresh install. */
 export function buildDatabase({

@@ -1,11 +1,11 @@
-import { createTestServices } from './create-test-services';
-
 import { createStore } from '@/store/create-store';
 import {
   selectDatabase,
   selectIsDatabaseLoaded,
   selectLoadFailure,
 } from '@/store/database/database-selectors';
+
+import { createTestServices } from './create-test-services';
 
 /** Starts a store on `services`, as a launch does, and resolves when its load has ended. */
 export async function launchStore(services) {

@@ -1,6 +1,3 @@
-import { buildBusinessProfile, buildWashroomCostLines } from './builders';
-import { UK_LOCALE } from './locales';
-
 import { createBlankForm, createFormFromJob } from '@/lib/estimate/create-estimate-form';
 import { parseEstimateForm } from '@/lib/estimate/estimate-values';
 import { parsePriceForm } from '@/lib/estimate/price-form';
@@ -9,6 +6,9 @@ import { saveBusiness } from '@/store/business/business-thunks';
 import { selectJobClient } from '@/store/clients/client-selectors';
 import { saveEstimate } from '@/store/estimate/estimate-thunks';
 import { selectJob } from '@/store/jobs/job-selectors';
+
+import { buildBusinessProfile, buildWashroomCostLines } from './builders';
+import { UK_LOCALE } from './locales';
 
 /** The editor's form for a new job, `new-job`, with the washroom costs and a typed client. */
 export function buildEstimateForm(overrides = {}) {

@@ -1,11 +1,11 @@
 import { act, renderRouter } from 'expo-router/testing-library';
 
+import { AppProviders } from '@/components/shell/app-providers';
+import { selectDatabase } from '@/store/database/database-selectors';
+
 import { createTestServices } from './create-test-services';
 import { launchStore } from './create-test-store';
 import { waitUntilIdle } from './user-actions';
-
-import { AppProviders } from '@/components/shell/app-providers';
-import { selectDatabase } from '@/store/database/database-selectors';
 
 /** Sunday 10 January 2027, mid-morning in the time zone of the test run. */
 export const START_TIME = new Date(2027, 0, 10, 9, 41);

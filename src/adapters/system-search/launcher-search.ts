@@ -1,11 +1,11 @@
 import type { Action } from 'expo-quick-actions';
 
-import { buildShortcutItem, type QuickActionsModule } from './shortcut-item';
-
 import { QUICK_ACTIONS, type QuickActionName } from '@/lib/system-search/quick-actions';
 import { createRequestEmitter } from '@/lib/system-search/request-emitter';
 import { resolveRequestHref } from '@/lib/system-search/system-request';
 import type { SystemSearch } from '@/services/system-search';
+
+import { buildShortcutItem, type QuickActionsModule } from './shortcut-item';
 
 /** Resource names from `androidIcons` in app.json. */
 const ICON_NAMES: Record<QuickActionName | 'job', string> = {

@@ -1,12 +1,12 @@
-import type { SystemSearchModule } from '../../../modules/system-search';
-
-import { buildShortcutItem, type QuickActionsModule } from './shortcut-item';
-
 import { QUICK_ACTIONS, type QuickActionName } from '@/lib/system-search/quick-actions';
 import { createRequestEmitter } from '@/lib/system-search/request-emitter';
 import { resolveRequestHref } from '@/lib/system-search/system-request';
 import type { Logger } from '@/services/logger';
 import type { SystemSearch } from '@/services/system-search';
+
+import type { SystemSearchModule } from '../../../modules/system-search';
+
+import { buildShortcutItem, type QuickActionsModule } from './shortcut-item';
 
 const ICON_NAMES: Record<QuickActionName, string> = {
   newJob: 'symbol:plus',

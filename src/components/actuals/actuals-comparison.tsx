@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { formatPercent } from '@/lib/numbers/format-number';
+import type { Actuals } from '@/lib/pricing/actuals';
+import { useServices } from '@/services/services-context';
+
 import { getProfitStyle } from '../common/profit-style';
 import { useMoneyFormatter } from '../common/use-money-formatter';
 import { Figure } from '../ui/figure';
@@ -8,10 +12,6 @@ import { Group } from '../ui/group';
 import { Text } from '../ui/text';
 
 import { KindComparisonRow } from './kind-comparison-row';
-
-import { formatPercent } from '@/lib/numbers/format-number';
-import type { Actuals } from '@/lib/pricing/actuals';
-import { useServices } from '@/services/services-context';
 
 /** Pro: the actual profit, and each kind of cost against its estimate. */
 export function ActualsComparison({

@@ -3,6 +3,15 @@ import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { getJobOutcome } from '@/lib/insights/job-outcome';
+import { getCostLineTitle } from '@/lib/jobs/cost-labels';
+import { filterByPhase, type CostLine } from '@/lib/jobs/cost-line';
+import type { Job } from '@/lib/jobs/job';
+import { canRecordActuals } from '@/lib/jobs/job-status';
+import { selectIsJobLocked, selectIsPro } from '@/store/entitlement/entitlement-selectors';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { removeActualLine, saveActualLine } from '@/store/jobs/actuals-thunks';
+
 import { Tip } from '../common/tip';
 import { useMoneyFormatter } from '../common/use-money-formatter';
 import { useOperation } from '../common/use-operation';
@@ -22,15 +31,6 @@ import { showToast } from '../ui/toast';
 import { ActualsComparison } from './actuals-comparison';
 import { ActualsTotals } from './actuals-totals';
 import { UnrecordedKinds } from './unrecorded-kinds';
-
-import { getJobOutcome } from '@/lib/insights/job-outcome';
-import { getCostLineTitle } from '@/lib/jobs/cost-labels';
-import { filterByPhase, type CostLine } from '@/lib/jobs/cost-line';
-import type { Job } from '@/lib/jobs/job';
-import { canRecordActuals } from '@/lib/jobs/job-status';
-import { selectIsJobLocked, selectIsPro } from '@/store/entitlement/entitlement-selectors';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { removeActualLine, saveActualLine } from '@/store/jobs/actuals-thunks';
 
 export function ActualsScreen({ job }: { job: Job }): ReactElement {
   const dispatch = useAppDispatch();

@@ -2,6 +2,9 @@ import Scale from 'lucide-react-native/icons/scale';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { COST_KIND_LABELS } from '@/lib/jobs/cost-labels';
+import type { Actuals } from '@/lib/pricing/actuals';
+
 import { useMoneyFormatter } from '../common/use-money-formatter';
 import { openPaywall } from '../paywall/paywall-reasons';
 import { AmountRow } from '../ui/amount-row';
@@ -9,9 +12,6 @@ import { Figure } from '../ui/figure';
 import { Group } from '../ui/group';
 import { Notice } from '../ui/notice';
 import { Text } from '../ui/text';
-
-import { COST_KIND_LABELS } from '@/lib/jobs/cost-labels';
-import type { Actuals } from '@/lib/pricing/actuals';
 
 /** Free plan: the totals only, with the comparison behind a Pro prompt. */
 export function ActualsTotals({

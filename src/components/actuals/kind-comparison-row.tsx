@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getOverrunColor } from '../common/profit-style';
-import { useMoneyFormatter } from '../common/use-money-formatter';
-import { COST_KIND_STYLES } from '../costs/cost-kind-styles';
-import { Amount } from '../ui/amount';
-import { Row } from '../ui/row';
-import { Text } from '../ui/text';
-
 import { COST_KIND_LABELS } from '@/lib/jobs/cost-labels';
 import { formatSignedMoney } from '@/lib/money/format-money';
 import { formatSignedPercent } from '@/lib/numbers/format-number';
 import type { KindComparison } from '@/lib/pricing/actuals';
 import { useServices } from '@/services/services-context';
 import { useTheme } from '@/theme';
+
+import { getOverrunColor } from '../common/profit-style';
+import { useMoneyFormatter } from '../common/use-money-formatter';
+import { COST_KIND_STYLES } from '../costs/cost-kind-styles';
+import { Amount } from '../ui/amount';
+import { Row } from '../ui/row';
+import { Text } from '../ui/text';
 
 /** The longest bar or marker ends here, short of the end of its track. */
 const FULL_SCALE_PCT = 94;

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { COST_KIND_LABELS } from '@/lib/jobs/cost-labels';
+import type { CostKind } from '@/lib/jobs/cost-line';
+import type { KindComparison } from '@/lib/pricing/actuals';
+import { useAppDispatch } from '@/store/hooks';
+import { copyEstimateToActuals } from '@/store/jobs/actuals-thunks';
+
 import { useMoneyFormatter } from '../common/use-money-formatter';
 import { useOperation } from '../common/use-operation';
 import { COST_KIND_STYLES } from '../costs/cost-kind-styles';
@@ -8,12 +14,6 @@ import { IconTile } from '../ui/icon-tile';
 import { ListRow } from '../ui/list-row';
 import { Section } from '../ui/section';
 import { Text } from '../ui/text';
-
-import { COST_KIND_LABELS } from '@/lib/jobs/cost-labels';
-import type { CostKind } from '@/lib/jobs/cost-line';
-import type { KindComparison } from '@/lib/pricing/actuals';
-import { useAppDispatch } from '@/store/hooks';
-import { copyEstimateToActuals } from '@/store/jobs/actuals-thunks';
 
 interface UnrecordedKindsProps {
   jobId: string;

@@ -2,6 +2,9 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
+import { createBackup } from '@/store/backup/backup-thunks';
+import { useAppDispatch } from '@/store/hooks';
+
 import { useOperation } from '../common/use-operation';
 import { useProgress } from '../common/use-progress';
 import { Button } from '../ui/button';
@@ -14,9 +17,6 @@ import { Text } from '../ui/text';
 
 import { RestorePicker } from './restore-picker';
 import { useLastBackupSummary } from './use-last-backup-summary';
-
-import { createBackup } from '@/store/backup/backup-thunks';
-import { useAppDispatch } from '@/store/hooks';
 
 export function BackupScreen(): ReactElement {
   const dispatch = useAppDispatch();

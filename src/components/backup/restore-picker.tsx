@@ -2,6 +2,11 @@ import FileX from 'lucide-react-native/icons/file-x';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState, type ReactElement } from 'react';
 
+import type { BackupRefusal, BackupResult } from '@/lib/backup/parse-backup';
+import { useServices } from '@/services/services-context';
+import { pickBackup } from '@/store/backup/restore-thunks';
+import { useAppDispatch } from '@/store/hooks';
+
 import { useOperation } from '../common/use-operation';
 import { useProgress } from '../common/use-progress';
 import { Button } from '../ui/button';
@@ -12,11 +17,6 @@ import { showToast } from '../ui/toast';
 import { useSheet } from '../ui/use-sheet';
 
 import { RestorePreview } from './restore-preview';
-
-import type { BackupRefusal, BackupResult } from '@/lib/backup/parse-backup';
-import { useServices } from '@/services/services-context';
-import { pickBackup } from '@/store/backup/restore-thunks';
-import { useAppDispatch } from '@/store/hooks';
 
 const REFUSAL_MESSAGES: Record<BackupRefusal, string> = {
   notBackup:

@@ -1,6 +1,16 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement } from 'react';
 
+import type { Backup } from '@/lib/backup/backup-format';
+import { previewRestore, type MergeCounts } from '@/lib/backup/merge-backup';
+import { formatDateTime } from '@/lib/dates/format-date';
+import { getUserMessage } from '@/lib/operation-error';
+import { useServices } from '@/services/services-context';
+import { restoreBackup } from '@/store/backup/restore-thunks';
+import { selectDatabase } from '@/store/database/database-selectors';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
+import { selectToday } from '@/store/session/session-slice';
+
 import { useOperation } from '../common/use-operation';
 import { useProgress } from '../common/use-progress';
 import { AmountRow } from '../ui/amount-row';
@@ -11,16 +21,6 @@ import { Group } from '../ui/group';
 import { Notice } from '../ui/notice';
 import { ProgressBar } from '../ui/progress-bar';
 import { Text } from '../ui/text';
-
-import type { Backup } from '@/lib/backup/backup-format';
-import { previewRestore, type MergeCounts } from '@/lib/backup/merge-backup';
-import { formatDateTime } from '@/lib/dates/format-date';
-import { getUserMessage } from '@/lib/operation-error';
-import { useServices } from '@/services/services-context';
-import { restoreBackup } from '@/store/backup/restore-thunks';
-import { selectDatabase } from '@/store/database/database-selectors';
-import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
-import { selectToday } from '@/store/session/session-slice';
 
 const MAX_LISTED_REF_COUNT = 50;
 

@@ -2,6 +2,8 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 
+import { ANALYTICS_NOTICE } from '@/lib/notices';
+
 import { EmptyState } from '../ui/empty-state';
 import { Footnote } from '../ui/footnote';
 import { ScreenBody } from '../ui/screen-body';
@@ -9,8 +11,6 @@ import { StackScreen } from '../ui/stack-screen';
 import { useBackHandler } from '../ui/use-back-handler';
 
 import { RestorePicker } from './restore-picker';
-
-import { ANALYTICS_NOTICE } from '@/lib/notices';
 
 /** Restores before the routes exist: on first run and from the recovery screen. */
 export function RestoreScreen({ onClose }: { onClose: () => void }): ReactElement {

@@ -1,6 +1,9 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 
+import { getCurrencySymbol } from '@/lib/money/format-money';
+import { useServices } from '@/services/services-context';
+
 import { LongTextSheet } from '../common/long-text-sheet';
 import { MoneyField } from '../common/money-field';
 import { Columns } from '../ui/columns';
@@ -15,9 +18,6 @@ import { VerticalStack } from '../ui/vertical-stack';
 
 import { CurrencySheet } from './currency-sheet';
 import type { BusinessFormController } from './use-business-form';
-
-import { getCurrencySymbol } from '@/lib/money/format-money';
-import { useServices } from '@/services/services-context';
 
 export const LABOUR_RATE_HINT = 'What an hour costs you, your own pay included.';
 

@@ -1,5 +1,13 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 
+import type { BusinessValues } from '@/lib/business/business-form';
+import { formatCount } from '@/lib/numbers/format-number';
+import { formatQuoteRef } from '@/lib/quote/quote-ref';
+import { useServices } from '@/services/services-context';
+import { selectEditableDraftsNotIn } from '@/store/business/business-selectors';
+import { saveBusiness } from '@/store/business/business-thunks';
+import { useAppDispatch, useAppStore } from '@/store/hooks';
+
 import { useDiscardGuard } from '../common/use-discard-guard';
 import { useOperation } from '../common/use-operation';
 import { Button } from '../ui/button';
@@ -9,14 +17,6 @@ import { navigateBack, StackScreen } from '../ui/stack-screen';
 import { showToast } from '../ui/toast';
 
 import type { BusinessFormController } from './use-business-form';
-
-import type { BusinessValues } from '@/lib/business/business-form';
-import { formatCount } from '@/lib/numbers/format-number';
-import { formatQuoteRef } from '@/lib/quote/quote-ref';
-import { useServices } from '@/services/services-context';
-import { selectEditableDraftsNotIn } from '@/store/business/business-selectors';
-import { saveBusiness } from '@/store/business/business-thunks';
-import { useAppDispatch, useAppStore } from '@/store/hooks';
 
 interface BusinessFormScreenProps {
   title: string;

@@ -2,6 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 
+import { CURRENCIES } from '@/lib/money/currencies';
+import {
+  matchesSearchWords,
+  normalizeSearchText,
+  splitSearchQuery,
+} from '@/lib/search/search-text';
+
 import { EmptyState } from '../ui/empty-state';
 import { Icon } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
@@ -9,13 +16,6 @@ import { SearchField } from '../ui/search-field';
 import { Sheet } from '../ui/sheet';
 import { SheetList } from '../ui/sheet-list';
 import type { SheetController } from '../ui/use-sheet';
-
-import { CURRENCIES } from '@/lib/money/currencies';
-import {
-  matchesSearchWords,
-  normalizeSearchText,
-  splitSearchQuery,
-} from '@/lib/search/search-text';
 
 interface CurrencyListProps {
   currency: string;

@@ -2,13 +2,13 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { useOperation } from '../common/use-operation';
-import { Button } from '../ui/button';
-import { Field } from '../ui/field';
-
 import { pickLogo } from '@/store/business/logo-thunks';
 import { useAppDispatch } from '@/store/hooks';
 import { RADII, useTheme } from '@/theme';
+
+import { useOperation } from '../common/use-operation';
+import { Button } from '../ui/button';
+import { Field } from '../ui/field';
 
 interface LogoFieldProps {
   /** Empty for no logo. */

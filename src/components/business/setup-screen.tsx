@@ -2,6 +2,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ANALYTICS_NOTICE } from '@/lib/notices';
+import { useServices } from '@/services/services-context';
+import { saveBusiness } from '@/store/business/business-thunks';
+import { useAppDispatch } from '@/store/hooks';
+
 import { useOperation } from '../common/use-operation';
 import { Button } from '../ui/button';
 import { DISCARD_CHANGES_PROMPT, useConfirmation } from '../ui/confirm-provider';
@@ -13,11 +18,6 @@ import { Text } from '../ui/text';
 
 import { BusinessFields } from './business-fields';
 import { useBusinessForm } from './use-business-form';
-
-import { ANALYTICS_NOTICE } from '@/lib/notices';
-import { useServices } from '@/services/services-context';
-import { saveBusiness } from '@/store/business/business-thunks';
-import { useAppDispatch } from '@/store/hooks';
 
 export function SetupScreen({ onRestore }: { onRestore: () => void }): ReactElement {
   const dispatch = useAppDispatch();

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-import { useForm, type FormController } from '../common/use-form';
-
 import {
   createBusinessForm,
   parseBusinessForm,
@@ -11,6 +9,8 @@ import {
 import { useServices } from '@/services/services-context';
 import { selectBusinessValues } from '@/store/business/business-selectors';
 import { useAppStore } from '@/store/hooks';
+
+import { useForm, type FormController } from '../common/use-form';
 
 export interface BusinessFormController extends FormController<BusinessForm, BusinessValues> {
   initialValues: BusinessValues;

@@ -1,6 +1,15 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { parsePriceForm } from '@/lib/estimate/price-form';
+import { getFieldError } from '@/lib/forms/form-result';
+import { parseNumberField, UNIT_COST_RULE } from '@/lib/forms/number-fields';
+import { parsePriceParams, type PriceParams } from '@/lib/links/link-params';
+import { formatDecimalInput } from '@/lib/numbers/format-number';
+import { useServices } from '@/services/services-context';
+import { selectBusiness } from '@/store/business/business-selectors';
+import { useAppSelector } from '@/store/hooks';
+
 import { LinkErrorNotice } from '../common/link-error-notice';
 import { MoneyField } from '../common/money-field';
 import { useMoneyFormatter } from '../common/use-money-formatter';
@@ -12,15 +21,6 @@ import { Button } from '../ui/button';
 import { Group } from '../ui/group';
 import { ScreenBody } from '../ui/screen-body';
 import { StackScreen } from '../ui/stack-screen';
-
-import { parsePriceForm } from '@/lib/estimate/price-form';
-import { getFieldError } from '@/lib/forms/form-result';
-import { parseNumberField, UNIT_COST_RULE } from '@/lib/forms/number-fields';
-import { parsePriceParams, type PriceParams } from '@/lib/links/link-params';
-import { formatDecimalInput } from '@/lib/numbers/format-number';
-import { useServices } from '@/services/services-context';
-import { selectBusiness } from '@/store/business/business-selectors';
-import { useAppSelector } from '@/store/hooks';
 
 const COST_RULE = { ...UNIT_COST_RULE, emptyResult: { value: 0 } };
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../ui/text';
-
 import { useTheme } from '@/theme';
+
+import { Text } from '../ui/text';
 
 export function ClientAvatar({ name }: { name: string }): ReactElement {
   const { colors } = useTheme();

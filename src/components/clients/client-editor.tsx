@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
+import type { Client } from '@/lib/clients/client';
+import { parseClientForm } from '@/lib/clients/client-form';
+import { updateClient } from '@/store/clients/client-thunks';
+import { useAppDispatch } from '@/store/hooks';
+
 import { useForm } from '../common/use-form';
 import { useOperation } from '../common/use-operation';
 import { Button } from '../ui/button';
 import { useSheetDiscardGuard } from '../ui/sheet-context';
 import { NEXT_FIELD_PROPS, TextField } from '../ui/text-field';
-
-import type { Client } from '@/lib/clients/client';
-import { parseClientForm } from '@/lib/clients/client-form';
-import { updateClient } from '@/store/clients/client-thunks';
-import { useAppDispatch } from '@/store/hooks';
 
 export function ClientEditor({
   client,

@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 
-import { useMoneyFormatter } from '../common/use-money-formatter';
-import { ListRow } from '../ui/list-row';
-
-import { ClientAvatar } from './client-avatar';
-
 import type { Client } from '@/lib/clients/client';
 import { calculatePipeline } from '@/lib/jobs/pipeline';
 import { formatCount } from '@/lib/numbers/format-number';
 import { selectCurrency } from '@/store/business/business-selectors';
 import { selectClientJobs } from '@/store/clients/client-selectors';
 import { useAppSelector } from '@/store/hooks';
+
+import { useMoneyFormatter } from '../common/use-money-formatter';
+import { ListRow } from '../ui/list-row';
+
+import { ClientAvatar } from './client-avatar';
 
 export const ClientRow = memo(function ClientRow({ client }: { client: Client }): ReactElement {
   const jobs = useAppSelector((state) => selectClientJobs(state, client.id));

@@ -5,6 +5,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { Client } from '@/lib/clients/client';
+import { calculatePipeline } from '@/lib/jobs/pipeline';
+import { formatCount } from '@/lib/numbers/format-number';
+import { selectCurrency } from '@/store/business/business-selectors';
+import { selectClient, selectClientJobs } from '@/store/clients/client-selectors';
+import { deleteClient } from '@/store/clients/client-thunks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
 import { NotFoundScreen } from '../common/not-found-screen';
 import { OtherCurrencyNote } from '../common/other-currency-note';
 import { useMoneyFormatter } from '../common/use-money-formatter';
@@ -24,14 +32,6 @@ import { showToast } from '../ui/toast';
 import { useSheet } from '../ui/use-sheet';
 
 import { ClientEditor } from './client-editor';
-
-import type { Client } from '@/lib/clients/client';
-import { calculatePipeline } from '@/lib/jobs/pipeline';
-import { formatCount } from '@/lib/numbers/format-number';
-import { selectCurrency } from '@/store/business/business-selectors';
-import { selectClient, selectClientJobs } from '@/store/clients/client-selectors';
-import { deleteClient } from '@/store/clients/client-thunks';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 function ClientPage({ client }: { client: Client }): ReactElement {
   const dispatch = useAppDispatch();

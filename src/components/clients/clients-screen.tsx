@@ -3,6 +3,11 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 
+import { searchClients } from '@/lib/clients/client-search';
+import { parseQueryParam, type LinkParam } from '@/lib/links/link-params';
+import { selectClientsByName } from '@/store/clients/client-selectors';
+import { useAppSelector } from '@/store/hooks';
+
 import { LinkErrorNotice } from '../common/link-error-notice';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -12,11 +17,6 @@ import { SearchField } from '../ui/search-field';
 import { TabScreen } from '../ui/tab-screen';
 
 import { ClientRow } from './client-row';
-
-import { searchClients } from '@/lib/clients/client-search';
-import { parseQueryParam, type LinkParam } from '@/lib/links/link-params';
-import { selectClientsByName } from '@/store/clients/client-selectors';
-import { useAppSelector } from '@/store/hooks';
 
 function ClientList({ queryParam }: { queryParam: LinkParam }): ReactElement {
   const clients = useAppSelector(selectClientsByName);

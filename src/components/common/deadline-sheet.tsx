@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '../ui/button';
-import { ChipGroup } from '../ui/chip-group';
-import { DatePicker } from '../ui/date-picker';
-import { Sheet } from '../ui/sheet';
-import type { SheetController } from '../ui/use-sheet';
-
 import { addCalendarDays, parseCalendarDate, toCalendarDate } from '@/lib/dates/calendar-date';
 import { formatWeekdayDate } from '@/lib/dates/format-date';
 import type { CalendarDate } from '@/lib/field-schemas';
 import { useServices } from '@/services/services-context';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/session/session-slice';
+
+import { Button } from '../ui/button';
+import { ChipGroup } from '../ui/chip-group';
+import { DatePicker } from '../ui/date-picker';
+import { Sheet } from '../ui/sheet';
+import type { SheetController } from '../ui/use-sheet';
 
 const PRESETS = [
   { label: 'Tomorrow', dayCount: 1 },

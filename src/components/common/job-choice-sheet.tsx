@@ -1,15 +1,15 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 
+import type { Job } from '@/lib/jobs/job';
+import { selectClientsById } from '@/store/clients/client-selectors';
+import { useAppSelector } from '@/store/hooks';
+
 import { Icon } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
 import { Sheet } from '../ui/sheet';
 import { SheetList } from '../ui/sheet-list';
 import type { SheetController } from '../ui/use-sheet';
-
-import type { Job } from '@/lib/jobs/job';
-import { selectClientsById } from '@/store/clients/client-selectors';
-import { useAppSelector } from '@/store/hooks';
 
 interface JobChoiceSheetProps {
   controller: SheetController;

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { NotFoundScreen } from './not-found-screen';
-
 import type { Job } from '@/lib/jobs/job';
 import { useAppSelector } from '@/store/hooks';
 import { selectJob } from '@/store/jobs/job-selectors';
+
+import { NotFoundScreen } from './not-found-screen';
 
 interface JobLoaderProps {
   jobId: string;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { getCurrencySymbol } from '@/lib/money/format-money';
+import { useServices } from '@/services/services-context';
+
 import type { FieldProps } from '../ui/field';
 import { DECIMAL_INPUT_PROPS, type InputBoxProps } from '../ui/input-box';
 import { TextField } from '../ui/text-field';
-
-import { getCurrencySymbol } from '@/lib/money/format-money';
-import { useServices } from '@/services/services-context';
 
 export function MoneyField({
   currency,

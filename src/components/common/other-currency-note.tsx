@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Text } from '../ui/text';
-
 import { formatCount } from '@/lib/numbers/format-number';
+
+import { Text } from '../ui/text';
 
 /** Goes beneath a total across jobs, which covers the business currency only. */
 export function OtherCurrencyNote({ jobCount }: { jobCount: number }): ReactElement | null {

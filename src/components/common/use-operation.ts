@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { hideToastWithTitle, showToast } from '../ui/toast';
-
 import { getUserMessage } from '@/lib/operation-error';
 import { useServices } from '@/services/services-context';
+
+import { hideToastWithTitle, showToast } from '../ui/toast';
 
 export interface Operation<Args extends unknown[] = []> {
   /** Ignored while an earlier call is pending, so a double tap acts once. */

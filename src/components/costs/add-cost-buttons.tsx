@@ -1,13 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
 
+import { COST_KIND_LABELS } from '@/lib/jobs/cost-labels';
+import { COST_KINDS, type CostKind } from '@/lib/jobs/cost-line';
+
 import { Columns } from '../ui/columns';
 import { TileButton } from '../ui/tile-button';
 
 import { COST_KIND_STYLES } from './cost-kind-styles';
-
-import { COST_KIND_LABELS } from '@/lib/jobs/cost-labels';
-import { COST_KINDS, type CostKind } from '@/lib/jobs/cost-line';
 
 export const AddCostButtons = memo(function AddCostButtons({
   onPress,

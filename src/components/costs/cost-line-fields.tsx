@@ -2,17 +2,6 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
-import { MoneyField } from '../common/money-field';
-import type { FormController } from '../common/use-form';
-import { ChipGroup } from '../ui/chip-group';
-import { Columns } from '../ui/columns';
-import { FieldMessage } from '../ui/field-message';
-import { DECIMAL_INPUT_PROPS } from '../ui/input-box';
-import { SelectField } from '../ui/select-field';
-import { NEXT_FIELD_PROPS, TextField } from '../ui/text-field';
-
-import { CostSuggestions } from './cost-suggestions';
-
 import { COST_KIND_LABELS } from '@/lib/jobs/cost-labels';
 import { COST_KINDS, type CostKind } from '@/lib/jobs/cost-line';
 import {
@@ -25,6 +14,17 @@ import {
   type CostLineValues,
 } from '@/lib/jobs/cost-line-form';
 import type { SavedCost } from '@/lib/saved-costs/saved-cost';
+
+import { MoneyField } from '../common/money-field';
+import type { FormController } from '../common/use-form';
+import { ChipGroup } from '../ui/chip-group';
+import { Columns } from '../ui/columns';
+import { FieldMessage } from '../ui/field-message';
+import { DECIMAL_INPUT_PROPS } from '../ui/input-box';
+import { SelectField } from '../ui/select-field';
+import { NEXT_FIELD_PROPS, TextField } from '../ui/text-field';
+
+import { CostSuggestions } from './cost-suggestions';
 
 const KIND_OPTIONS = COST_KINDS.map((kind) => ({
   value: kind,

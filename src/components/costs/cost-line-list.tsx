@@ -1,11 +1,11 @@
 import { memo, useState, type ReactElement } from 'react';
 
+import type { CostLine } from '@/lib/jobs/cost-line';
+
 import { Button } from '../ui/button';
 import { Group } from '../ui/group';
 
 import { CostLineRow } from './cost-line-row';
-
-import type { CostLine } from '@/lib/jobs/cost-line';
 
 /** A long estimate opens as fast as a short one, because earlier lines mount on request. */
 const PAGE_SIZE = 30;

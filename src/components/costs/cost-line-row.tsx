@@ -1,15 +1,15 @@
 import { memo, type ReactElement } from 'react';
 
-import { IconTile } from '../ui/icon-tile';
-import { ListRow } from '../ui/list-row';
-
-import { COST_KIND_STYLES } from './cost-kind-styles';
-
 import { describeCostLine, getCostLineTitle } from '@/lib/jobs/cost-labels';
 import type { CostLine } from '@/lib/jobs/cost-line';
 import { formatMoney } from '@/lib/money/format-money';
 import { calculateLineAmount } from '@/lib/pricing/cost-totals';
 import { useServices } from '@/services/services-context';
+
+import { IconTile } from '../ui/icon-tile';
+import { ListRow } from '../ui/list-row';
+
+import { COST_KIND_STYLES } from './cost-kind-styles';
 
 interface CostLineRowProps {
   line: CostLine;

@@ -1,18 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 
-import { useForm } from '../common/use-form';
-import { useMoneyFormatter } from '../common/use-money-formatter';
-import { useOperation } from '../common/use-operation';
-import { Button } from '../ui/button';
-import { ButtonRow } from '../ui/button-row';
-import { Footnote } from '../ui/footnote';
-import { Sheet } from '../ui/sheet';
-import { useSheetDiscardGuard } from '../ui/sheet-context';
-
-import { CostLineFields } from './cost-line-fields';
-import type { CostLineSheetController } from './use-cost-line-sheet';
-
 import { isSameValue } from '@/lib/is-same-value';
 import { getCostLineTitle } from '@/lib/jobs/cost-labels';
 import type { CostLine, CostPhase } from '@/lib/jobs/cost-line';
@@ -24,6 +12,18 @@ import {
 } from '@/lib/jobs/cost-line-form';
 import { calculateLineAmount } from '@/lib/pricing/cost-totals';
 import { useServices } from '@/services/services-context';
+
+import { useForm } from '../common/use-form';
+import { useMoneyFormatter } from '../common/use-money-formatter';
+import { useOperation } from '../common/use-operation';
+import { Button } from '../ui/button';
+import { ButtonRow } from '../ui/button-row';
+import { Footnote } from '../ui/footnote';
+import { Sheet } from '../ui/sheet';
+import { useSheetDiscardGuard } from '../ui/sheet-context';
+
+import { CostLineFields } from './cost-line-fields';
+import type { CostLineSheetController } from './use-cost-line-sheet';
 
 interface CostLineSheetProps {
   controller: CostLineSheetController;

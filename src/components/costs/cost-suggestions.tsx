@@ -2,11 +2,6 @@ import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ChipScroller } from '../ui/chip-scroller';
-import { Icon } from '../ui/icon';
-import { Text } from '../ui/text';
-import { Touchable } from '../ui/touchable';
-
 import type { CostKind } from '@/lib/jobs/cost-line';
 import { formatUnitCost } from '@/lib/money/format-money';
 import type { SavedCost } from '@/lib/saved-costs/saved-cost';
@@ -15,6 +10,11 @@ import { useServices } from '@/services/services-context';
 import { useAppSelector } from '@/store/hooks';
 import { selectSavedCosts } from '@/store/saved-costs/saved-cost-selectors';
 import { RADII, useTheme } from '@/theme';
+
+import { ChipScroller } from '../ui/chip-scroller';
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
 
 interface CostSuggestionsProps {
   kind: CostKind;

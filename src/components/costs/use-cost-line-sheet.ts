@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
 
-import { useSheet, type SheetController } from '../ui/use-sheet';
-
 import type { CostKind, CostLine } from '@/lib/jobs/cost-line';
+
+import { useSheet, type SheetController } from '../ui/use-sheet';
 
 export interface CostLineSheetController extends SheetController {
   kind: CostKind;

@@ -1,19 +1,19 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
-import { Button } from '../ui/button';
-import { Group } from '../ui/group';
-import { LinkRow } from '../ui/link-row';
-import { Sheet } from '../ui/sheet';
-import { NEXT_FIELD_PROPS, TextField } from '../ui/text-field';
-import type { SheetController } from '../ui/use-sheet';
-
 import { parseClientForm } from '@/lib/clients/client-form';
 import { searchClients } from '@/lib/clients/client-search';
 import { toClientEntry } from '@/lib/estimate/create-estimate-form';
 import type { ClientEntry } from '@/lib/estimate/estimate-form';
 import { selectClientsByRecency } from '@/store/clients/client-selectors';
 import { useAppSelector } from '@/store/hooks';
+
+import { Button } from '../ui/button';
+import { Group } from '../ui/group';
+import { LinkRow } from '../ui/link-row';
+import { Sheet } from '../ui/sheet';
+import { NEXT_FIELD_PROPS, TextField } from '../ui/text-field';
+import type { SheetController } from '../ui/use-sheet';
 
 const MAX_SUGGESTION_COUNT = 3;
 

@@ -1,8 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { EstimateEditor } from './estimate-editor';
-import { LockedEstimateScreen } from './locked-estimate-screen';
-
 import { createFormFromJob } from '@/lib/estimate/create-estimate-form';
 import type { Job } from '@/lib/jobs/job';
 import { useServices } from '@/services/services-context';
@@ -10,6 +7,9 @@ import { selectJobClient } from '@/store/clients/client-selectors';
 import { selectIsJobLocked } from '@/store/entitlement/entitlement-selectors';
 import { selectUnsavedForm } from '@/store/estimate/estimate-selectors';
 import { useAppSelector, useAppStore } from '@/store/hooks';
+
+import { EstimateEditor } from './estimate-editor';
+import { LockedEstimateScreen } from './locked-estimate-screen';
 
 export function EditJobScreen({ job }: { job: Job }): ReactElement {
   const store = useAppStore();

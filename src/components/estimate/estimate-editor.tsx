@@ -2,6 +2,17 @@ import { router } from 'expo-router';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { isSentQuoteChanged } from '@/lib/estimate/apply-estimate';
+import type { EstimateForm } from '@/lib/estimate/estimate-form';
+import type { EstimateValues } from '@/lib/estimate/estimate-values';
+import type { Job } from '@/lib/jobs/job';
+import { sumAmounts } from '@/lib/money/decimal';
+import { sumCostsByKind } from '@/lib/pricing/cost-totals';
+import { calculateClientTotal } from '@/lib/pricing/estimate';
+import { useServices } from '@/services/services-context';
+import { selectJobClient } from '@/store/clients/client-selectors';
+
+import { discardUnsavedEstimate, saveEstimate } from '@/store/estimate/estimate-thunks';
 import { Tip } from '../common/tip';
 import { useDiscardGuard } from '../common/use-discard-guard';
 import { useMoneyFormatter } from '../common/use-money-formatter';
@@ -25,16 +36,6 @@ import { PriceSummary } from './price-summary';
 import { useAutosave } from './use-autosave';
 import { useEstimateForm } from './use-estimate-form';
 
-import { isSentQuoteChanged } from '@/lib/estimate/apply-estimate';
-import type { EstimateForm } from '@/lib/estimate/estimate-form';
-import type { EstimateValues } from '@/lib/estimate/estimate-values';
-import type { Job } from '@/lib/jobs/job';
-import { sumAmounts } from '@/lib/money/decimal';
-import { sumCostsByKind } from '@/lib/pricing/cost-totals';
-import { calculateClientTotal } from '@/lib/pricing/estimate';
-import { useServices } from '@/services/services-context';
-import { selectJobClient } from '@/store/clients/client-selectors';
-import { discardUnsavedEstimate, saveEstimate } from '@/store/estimate/estimate-thunks';
 import { useAppDispatch, useAppStore } from '@/store/hooks';
 
 interface EstimateEditorProps {

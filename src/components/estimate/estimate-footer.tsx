@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getProfitStyle } from '../common/profit-style';
-import { useMoneyFormatter } from '../common/use-money-formatter';
-import { Button } from '../ui/button';
-import { Text } from '../ui/text';
-
 import { formatPercent } from '@/lib/numbers/format-number';
 import type { Estimate } from '@/lib/pricing/estimate';
 import { useServices } from '@/services/services-context';
 import type { ColorName } from '@/theme';
+
+import { getProfitStyle } from '../common/profit-style';
+import { useMoneyFormatter } from '../common/use-money-formatter';
+import { Button } from '../ui/button';
+import { Text } from '../ui/text';
 
 const NARROW_PHONE_WIDTH = 360;
 

@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatWeekdayDate } from '@/lib/dates/format-date';
+import type { EstimateForm } from '@/lib/estimate/estimate-form';
+import type { EstimateErrors } from '@/lib/estimate/estimate-values';
+import { useServices } from '@/services/services-context';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/session/session-slice';
+import { TEXT_STYLES, useTheme } from '@/theme';
+
 import { DeadlineSheet } from '../common/deadline-sheet';
 import { LongTextSheet } from '../common/long-text-sheet';
 import { BaseInput } from '../ui/base-input';
@@ -11,14 +19,6 @@ import { ValueRow } from '../ui/value-row';
 import { VerticalStack } from '../ui/vertical-stack';
 
 import { ClientSheet } from './client-sheet';
-
-import { formatWeekdayDate } from '@/lib/dates/format-date';
-import type { EstimateForm } from '@/lib/estimate/estimate-form';
-import type { EstimateErrors } from '@/lib/estimate/estimate-values';
-import { useServices } from '@/services/services-context';
-import { useAppSelector } from '@/store/hooks';
-import { selectToday } from '@/store/session/session-slice';
-import { TEXT_STYLES, useTheme } from '@/theme';
 
 interface JobFieldsProps {
   form: EstimateForm;

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { filterByPhase } from '@/lib/jobs/cost-line';
+import type { Job } from '@/lib/jobs/job';
+import { formatRate } from '@/lib/numbers/format-number';
+import { calculateEstimate } from '@/lib/pricing/estimate';
+import { useServices } from '@/services/services-context';
+
 import { useMoneyFormatter } from '../common/use-money-formatter';
 import { CostLineList } from '../costs/cost-line-list';
 import { LockedJobNotice } from '../paywall/locked-job-notice';
@@ -12,12 +18,6 @@ import { StackScreen } from '../ui/stack-screen';
 import { Text } from '../ui/text';
 
 import { ProfitRow } from './profit-row';
-
-import { filterByPhase } from '@/lib/jobs/cost-line';
-import type { Job } from '@/lib/jobs/job';
-import { formatRate } from '@/lib/numbers/format-number';
-import { calculateEstimate } from '@/lib/pricing/estimate';
-import { useServices } from '@/services/services-context';
 
 /** The read-only form of the editor. */
 export function LockedEstimateScreen({ job }: { job: Job }): ReactElement {

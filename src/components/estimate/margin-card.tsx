@@ -1,6 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { getFieldError } from '@/lib/forms/form-result';
+import { MARGIN_RULE, parseNumberField } from '@/lib/forms/number-fields';
+import { formatPercent } from '@/lib/numbers/format-number';
+import { convertMarginToMarkup } from '@/lib/pricing/estimate';
+import { useServices } from '@/services/services-context';
+
 import { Card } from '../ui/card';
 import { FieldMessage } from '../ui/field-message';
 import { Figure } from '../ui/figure';
@@ -8,12 +14,6 @@ import { InlineNumberInput } from '../ui/inline-number-input';
 import { Text } from '../ui/text';
 
 import { MarginRuler } from './margin-ruler';
-
-import { getFieldError } from '@/lib/forms/form-result';
-import { MARGIN_RULE, parseNumberField } from '@/lib/forms/number-fields';
-import { formatPercent } from '@/lib/numbers/format-number';
-import { convertMarginToMarkup } from '@/lib/pricing/estimate';
-import { useServices } from '@/services/services-context';
 
 const MIN_TITLE_WIDTH = 120;
 

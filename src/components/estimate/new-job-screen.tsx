@@ -1,10 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { NotFoundScreen } from '../common/not-found-screen';
-import { PaywallScreen } from '../paywall/paywall-screen';
-
-import { EstimateEditor } from './estimate-editor';
-
 import { createBlankForm, createDuplicateForm } from '@/lib/estimate/create-estimate-form';
 import type { EstimateForm } from '@/lib/estimate/estimate-form';
 import { parsePriceParams, type LinkParam } from '@/lib/links/link-params';
@@ -18,7 +13,12 @@ import { useAppSelector, useAppStore } from '@/store/hooks';
 import { selectJob } from '@/store/jobs/job-selectors';
 import type { RootState } from '@/store/store-types';
 
-export type NewJobParams = Partial<
+import { NotFoundScreen } from '../common/not-found-screen';
+import { PaywallScreen } from '../paywall/paywall-screen';
+
+import { EstimateEditor } from './estimate-editor';
+
+type NewJobParams = Partial<
   Record<'clientId' | 'copyOf' | 'unsavedId' | 'cost' | 'margin' | 'tax', LinkParam>
 >;
 

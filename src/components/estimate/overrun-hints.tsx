@@ -1,10 +1,6 @@
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 
-import { useMoneyFormatter } from '../common/use-money-formatter';
-import { useOperation } from '../common/use-operation';
-import { Notice } from '../ui/notice';
-
 import { createContingencyLine } from '@/lib/estimate/contingency';
 import { calculateOverrunHints, type OverrunHint } from '@/lib/insights/overrun-hints';
 import { COST_KIND_LABELS } from '@/lib/jobs/cost-labels';
@@ -14,6 +10,10 @@ import { formatRate } from '@/lib/numbers/format-number';
 import { useServices } from '@/services/services-context';
 import { useAppSelector } from '@/store/hooks';
 import { selectOverrunTrends } from '@/store/insights/insights-selectors';
+
+import { useMoneyFormatter } from '../common/use-money-formatter';
+import { useOperation } from '../common/use-operation';
+import { Notice } from '../ui/notice';
 
 interface OverrunHintsProps {
   costLines: CostLine[];

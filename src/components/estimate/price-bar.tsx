@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useMoneyFormatter } from '../common/use-money-formatter';
-import { COST_KIND_STYLES } from '../costs/cost-kind-styles';
-import { Text } from '../ui/text';
-
 import { COST_KIND_LABELS } from '@/lib/jobs/cost-labels';
 import { COST_KINDS, type CostKind } from '@/lib/jobs/cost-line';
 import { useTheme, type ColorName } from '@/theme';
+
+import { useMoneyFormatter } from '../common/use-money-formatter';
+import { COST_KIND_STYLES } from '../costs/cost-kind-styles';
+import { Text } from '../ui/text';
 
 interface PriceBarProps {
   costsByKind: Record<CostKind, number>;

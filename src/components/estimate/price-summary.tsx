@@ -1,5 +1,13 @@
 import type { ReactElement } from 'react';
 
+import type { EstimateForm } from '@/lib/estimate/estimate-form';
+import { formatPriceInput } from '@/lib/estimate/format-price-input';
+import type { PriceFormResult } from '@/lib/estimate/price-form';
+import { getFieldError } from '@/lib/forms/form-result';
+import { DEPOSIT_RULE, parseNumberField } from '@/lib/forms/number-fields';
+import { calculateDeposit } from '@/lib/pricing/estimate';
+import { useServices } from '@/services/services-context';
+
 import { useMoneyFormatter } from '../common/use-money-formatter';
 import { AmountRow } from '../ui/amount-row';
 import { Button } from '../ui/button';
@@ -10,14 +18,6 @@ import { Text } from '../ui/text';
 
 import { PercentRow } from './percent-row';
 import { ProfitRow } from './profit-row';
-
-import type { EstimateForm } from '@/lib/estimate/estimate-form';
-import { formatPriceInput } from '@/lib/estimate/format-price-input';
-import type { PriceFormResult } from '@/lib/estimate/price-form';
-import { getFieldError } from '@/lib/forms/form-result';
-import { DEPOSIT_RULE, parseNumberField } from '@/lib/forms/number-fields';
-import { calculateDeposit } from '@/lib/pricing/estimate';
-import { useServices } from '@/services/services-context';
 
 interface PriceSummaryProps extends PriceFormResult {
   form: EstimateForm;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { getProfitStyle } from '../common/profit-style';
-import { useMoneyFormatter } from '../common/use-money-formatter';
-import { AmountRow } from '../ui/amount-row';
-
 import { formatPercent } from '@/lib/numbers/format-number';
 import type { Estimate } from '@/lib/pricing/estimate';
 import { useServices } from '@/services/services-context';
+
+import { getProfitStyle } from '../common/profit-style';
+import { useMoneyFormatter } from '../common/use-money-formatter';
+import { AmountRow } from '../ui/amount-row';
 
 interface ProfitRowProps {
   /** Null while an input is invalid. */

@@ -1,7 +1,5 @@
 import { useMemo, useState } from 'react';
 
-import { showToast } from '../ui/toast';
-
 import type { EstimateForm } from '@/lib/estimate/estimate-form';
 import {
   parseEstimateForm,
@@ -14,6 +12,8 @@ import { getCostLineTitle } from '@/lib/jobs/cost-labels';
 import { upsertCostLine, type CostLine } from '@/lib/jobs/cost-line';
 import { useServices } from '@/services/services-context';
 import { requireCostLineLimit } from '@/store/jobs/job-guards';
+
+import { showToast } from '../ui/toast';
 
 interface EstimateFormController {
   form: EstimateForm;

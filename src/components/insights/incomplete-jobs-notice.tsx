@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 
+import type { Job } from '@/lib/jobs/job';
+
 import { JobChoiceSheet } from '../common/job-choice-sheet';
 import { Notice } from '../ui/notice';
 import { useSheet } from '../ui/use-sheet';
-
-import type { Job } from '@/lib/jobs/job';
 
 interface IncompleteJobsNoticeProps {
   jobs: Job[];

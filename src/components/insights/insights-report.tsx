@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Insights, InsightsPeriod } from '@/lib/insights/insights';
+import { formatCount, formatRate, formatSignedPercent } from '@/lib/numbers/format-number';
+import { useServices } from '@/services/services-context';
+import { selectCurrency } from '@/store/business/business-selectors';
+import { useAppSelector } from '@/store/hooks';
+
 import { OtherCurrencyNote } from '../common/other-currency-note';
 import { getProfitStyle } from '../common/profit-style';
 import { useMoneyFormatter } from '../common/use-money-formatter';
@@ -13,12 +19,6 @@ import { IncompleteJobsNotice } from './incomplete-jobs-notice';
 import { MonthlyChart } from './monthly-chart';
 import { OverrunSections } from './overrun-sections';
 import { StatTile } from './stat-tile';
-
-import type { Insights, InsightsPeriod } from '@/lib/insights/insights';
-import { formatCount, formatRate, formatSignedPercent } from '@/lib/numbers/format-number';
-import { useServices } from '@/services/services-context';
-import { selectCurrency } from '@/store/business/business-selectors';
-import { useAppSelector } from '@/store/hooks';
 
 export function InsightsReport({
   insights,

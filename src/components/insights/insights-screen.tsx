@@ -1,5 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
+import type { InsightsPeriod } from '@/lib/insights/insights';
+import { selectIsPro } from '@/store/entitlement/entitlement-selectors';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectInsights } from '@/store/insights/insights-selectors';
+import { OUTCOME_BATCH_SIZE, prepareInsights } from '@/store/insights/insights-thunks';
+import { selectJobCount } from '@/store/jobs/job-selectors';
+
 import { openPaywall } from '../paywall/paywall-reasons';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -10,13 +17,6 @@ import { TabScreen } from '../ui/tab-screen';
 import { ChartIllustration } from './chart-illustration';
 import { InsightsReport } from './insights-report';
 import { PeriodPicker } from './period-picker';
-
-import type { InsightsPeriod } from '@/lib/insights/insights';
-import { selectIsPro } from '@/store/entitlement/entitlement-selectors';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectInsights } from '@/store/insights/insights-selectors';
-import { OUTCOME_BATCH_SIZE, prepareInsights } from '@/store/insights/insights-thunks';
-import { selectJobCount } from '@/store/jobs/job-selectors';
 
 /** Returns a fraction from 0 to 1. With few jobs it is 1 at once, so that no progress bar flashes. */
 function usePreparedFraction(isPro: boolean): number {

@@ -3,6 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { formatMonth } from '@/lib/dates/format-date';
+import type { MonthTotals } from '@/lib/insights/insights';
+import { useServices } from '@/services/services-context';
+import { MIN_TOUCH_TARGET, SPACING } from '@/theme';
+
 import { getProfitStyle } from '../common/profit-style';
 import { useMoneyFormatter } from '../common/use-money-formatter';
 import { Card } from '../ui/card';
@@ -11,11 +16,6 @@ import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 
 import { AXIS_WIDTH, MonthBars, PLOT_HEIGHT } from './month-bars';
-
-import { formatMonth } from '@/lib/dates/format-date';
-import type { MonthTotals } from '@/lib/insights/insights';
-import { useServices } from '@/services/services-context';
-import { MIN_TOUCH_TARGET, SPACING } from '@/theme';
 
 /** The chart extends into the card's padding, which fits a sixth month on a standard phone. */
 const CHART_OVERHANG = 10;

@@ -1,6 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import type { Insights } from '@/lib/insights/insights';
+import { COST_KIND_LABELS } from '@/lib/jobs/cost-labels';
+import { formatCount, formatSignedPercent } from '@/lib/numbers/format-number';
+import { useServices } from '@/services/services-context';
+
 import { getOverrunColor } from '../common/profit-style';
 import { useMoneyFormatter } from '../common/use-money-formatter';
 import { COST_KIND_STYLES } from '../costs/cost-kind-styles';
@@ -8,11 +13,6 @@ import { Group } from '../ui/group';
 import { IconTile } from '../ui/icon-tile';
 import { ListRow } from '../ui/list-row';
 import { Section } from '../ui/section';
-
-import type { Insights } from '@/lib/insights/insights';
-import { COST_KIND_LABELS } from '@/lib/jobs/cost-labels';
-import { formatCount, formatSignedPercent } from '@/lib/numbers/format-number';
-import { useServices } from '@/services/services-context';
 
 export function OverrunSections({
   insights,

@@ -3,6 +3,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { InsightsPeriod } from '@/lib/insights/insights';
+import { RADII, useTheme } from '@/theme';
+
 import { Group } from '../ui/group';
 import { Icon } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
@@ -10,9 +13,6 @@ import { Sheet } from '../ui/sheet';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { useSheet } from '../ui/use-sheet';
-
-import type { InsightsPeriod } from '@/lib/insights/insights';
-import { RADII, useTheme } from '@/theme';
 
 const PERIODS: InsightsPeriod[] = ['allTime', 'twelveMonths', 'thisMonth'];
 const PERIOD_LABELS: Record<InsightsPeriod, string> = {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../ui/text';
-
 import { RADII, useTheme } from '@/theme';
+
+import { Text } from '../ui/text';
 
 export function StatTile({ label, value }: { label: string; value: string }): ReactElement {
   const { colors } = useTheme();

@@ -7,6 +7,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
+import type { Job } from '@/lib/jobs/job';
+import { canRecordActuals, getPreviousStatus } from '@/lib/jobs/job-status';
+import { selectIsJobLocked, selectIsPro } from '@/store/entitlement/entitlement-selectors';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { deleteJob } from '@/store/jobs/job-thunks';
+
 import { useOperation } from '../common/use-operation';
 import { LockedJobNotice } from '../paywall/locked-job-notice';
 import { DueReminderNotice } from '../reminders/due-reminder-notice';
@@ -26,12 +32,6 @@ import { JobSummary } from './job-summary';
 import { QuoteNotice } from './quote-notice';
 import { StatusStepper } from './status-stepper';
 import { useStatusChange } from './use-status-change';
-
-import type { Job } from '@/lib/jobs/job';
-import { canRecordActuals, getPreviousStatus } from '@/lib/jobs/job-status';
-import { selectIsJobLocked, selectIsPro } from '@/store/entitlement/entitlement-selectors';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { deleteJob } from '@/store/jobs/job-thunks';
 
 export function JobDetailScreen({ job }: { job: Job }): ReactElement {
   const dispatch = useAppDispatch();

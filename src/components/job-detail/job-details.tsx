@@ -1,16 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { DeadlineSheet } from '../common/deadline-sheet';
-import { useOperation } from '../common/use-operation';
-import { useProGate } from '../paywall/use-pro-gate';
-import { NotificationPermissionNotice } from '../reminders/notification-permission-notice';
-import { ReminderSheet } from '../reminders/reminder-sheet';
-import { Group } from '../ui/group';
-import { useSheet } from '../ui/use-sheet';
-import { ValueRow } from '../ui/value-row';
-
-import { NotesSheet } from './notes-sheet';
-
 import { formatDateTime, formatWeekdayDate } from '@/lib/dates/format-date';
 import type { CalendarDate } from '@/lib/field-schemas';
 import { describeDeadline, isOverdue } from '@/lib/jobs/deadline';
@@ -21,6 +10,17 @@ import { selectIsPro } from '@/store/entitlement/entitlement-selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { updateJobDetails } from '@/store/jobs/job-thunks';
 import { selectToday } from '@/store/session/session-slice';
+
+import { DeadlineSheet } from '../common/deadline-sheet';
+import { useOperation } from '../common/use-operation';
+import { useProGate } from '../paywall/use-pro-gate';
+import { NotificationPermissionNotice } from '../reminders/notification-permission-notice';
+import { ReminderSheet } from '../reminders/reminder-sheet';
+import { Group } from '../ui/group';
+import { useSheet } from '../ui/use-sheet';
+import { ValueRow } from '../ui/value-row';
+
+import { NotesSheet } from './notes-sheet';
 
 /** The deadline, the reminder and the notes, each edited in a sheet. */
 export function JobDetails({ job, isLocked }: { job: Job; isLocked: boolean }): ReactElement {

@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useOperation } from '../common/use-operation';
-import { Button } from '../ui/button';
-import { ButtonRow } from '../ui/button-row';
-import type { ConfirmOptions } from '../ui/confirm-dialog';
-import { useConfirmation } from '../ui/confirm-provider';
-
 import { getJobOutcome } from '@/lib/insights/job-outcome';
 import type { Job, JobStatus } from '@/lib/jobs/job';
 import { getNextStatus } from '@/lib/jobs/job-status';
 import { useServices } from '@/services/services-context';
 import { useAppDispatch } from '@/store/hooks';
 import { setJobDeclined } from '@/store/jobs/status-thunks';
+
+import { useOperation } from '../common/use-operation';
+import { Button } from '../ui/button';
+import { ButtonRow } from '../ui/button-row';
+import type { ConfirmOptions } from '../ui/confirm-dialog';
+import { useConfirmation } from '../ui/confirm-provider';
 
 const DECLINE_PROMPT: ConfirmOptions = {
   title: 'Mark this quote as declined?',

@@ -2,17 +2,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Group } from '../ui/group';
-import { Row } from '../ui/row';
-import { Section } from '../ui/section';
-import { Text } from '../ui/text';
-
 import { formatDateTime } from '@/lib/dates/format-date';
 import type { Job } from '@/lib/jobs/job';
 import { listJobHistory } from '@/lib/jobs/job-history';
 import { useServices } from '@/services/services-context';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/session/session-slice';
+
+import { Group } from '../ui/group';
+import { Row } from '../ui/row';
+import { Section } from '../ui/section';
+import { Text } from '../ui/text';
 
 export function JobHistory({ job }: { job: Job }): ReactElement {
   const { locale } = useServices();

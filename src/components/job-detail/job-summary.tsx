@@ -2,19 +2,19 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getProfitStyle } from '../common/profit-style';
-import { useMoneyFormatter } from '../common/use-money-formatter';
-import { Figure } from '../ui/figure';
-import { PageTitle } from '../ui/page-title';
-import { Text } from '../ui/text';
-import { Touchable } from '../ui/touchable';
-
 import { getJobOutcome } from '@/lib/insights/job-outcome';
 import type { Job } from '@/lib/jobs/job';
 import { calculateEstimate } from '@/lib/pricing/estimate';
 import { selectClient } from '@/store/clients/client-selectors';
 import { selectIsPro } from '@/store/entitlement/entitlement-selectors';
 import { useAppSelector } from '@/store/hooks';
+
+import { getProfitStyle } from '../common/profit-style';
+import { useMoneyFormatter } from '../common/use-money-formatter';
+import { Figure } from '../ui/figure';
+import { PageTitle } from '../ui/page-title';
+import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
 
 export function JobSummary({ job }: { job: Job }): ReactElement {
   const clientName = useAppSelector((state) => selectClient(state, job.clientId)?.name);

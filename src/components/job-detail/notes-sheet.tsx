@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { combineFields } from '@/lib/forms/form-result';
+import { LONG_TEXT_RULE, parseTextField } from '@/lib/forms/text-fields';
+import type { Job } from '@/lib/jobs/job';
+import { useAppDispatch } from '@/store/hooks';
+import { updateJobDetails } from '@/store/jobs/job-thunks';
+
 import { LongTextInput } from '../common/long-text-sheet';
 import { useForm } from '../common/use-form';
 import { useOperation } from '../common/use-operation';
@@ -8,12 +14,6 @@ import { Sheet } from '../ui/sheet';
 import { useSheetDiscardGuard } from '../ui/sheet-context';
 import { Text } from '../ui/text';
 import type { SheetController } from '../ui/use-sheet';
-
-import { combineFields } from '@/lib/forms/form-result';
-import { LONG_TEXT_RULE, parseTextField } from '@/lib/forms/text-fields';
-import type { Job } from '@/lib/jobs/job';
-import { useAppDispatch } from '@/store/hooks';
-import { updateJobDetails } from '@/store/jobs/job-thunks';
 
 interface NotesSheetProps {
   controller: SheetController;

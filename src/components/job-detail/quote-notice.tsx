@@ -4,8 +4,6 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 
-import { Notice } from '../ui/notice';
-
 import { formatLongDate } from '@/lib/dates/format-date';
 import type { Job } from '@/lib/jobs/job';
 import { isQuoteExpired } from '@/lib/quote/quote-expiry';
@@ -13,6 +11,8 @@ import { hasPendingRevision } from '@/lib/quote/quote-revisions';
 import { useServices } from '@/services/services-context';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/session/session-slice';
+
+import { Notice } from '../ui/notice';
 
 interface QuoteNoticeProps {
   job: Job;

@@ -3,9 +3,6 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { LayoutAnimationConfig, ZoomIn } from 'react-native-reanimated';
 
-import { Icon } from '../ui/icon';
-import { Text } from '../ui/text';
-
 import { toCalendarDate } from '@/lib/dates/calendar-date';
 import { formatShortDate } from '@/lib/dates/format-date';
 import { JOB_STATUSES, type Job, type JobStatus } from '@/lib/jobs/job';
@@ -15,6 +12,9 @@ import { useServices } from '@/services/services-context';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/session/session-slice';
 import { RADII, TRANSITION_MS, useTheme } from '@/theme';
+
+import { Icon } from '../ui/icon';
+import { Text } from '../ui/text';
 
 const MARKER_SIZE = 30;
 

@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 
-import { useOperation, type Operation } from '../common/use-operation';
-import type { ConfirmOptions } from '../ui/confirm-dialog';
-import { useConfirmation } from '../ui/confirm-provider';
-
 import { filterByPhase } from '@/lib/jobs/cost-line';
 import type { Job, JobStatus } from '@/lib/jobs/job';
 import { getNextStatus } from '@/lib/jobs/job-status';
 import { useServices } from '@/services/services-context';
 import { useAppDispatch } from '@/store/hooks';
 import { changeJobStatus } from '@/store/jobs/status-thunks';
+
+import { useOperation, type Operation } from '../common/use-operation';
+import type { ConfirmOptions } from '../ui/confirm-dialog';
+import { useConfirmation } from '../ui/confirm-provider';
 
 const FORWARD_MESSAGES: Partial<Record<JobStatus, string>> = {
   sent: 'This fixes the price and keeps a copy of the quote as it is today.',

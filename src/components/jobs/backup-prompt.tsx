@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 
-import { Group } from '../ui/group';
-import { LinkRow } from '../ui/link-row';
-
 import { selectIsBackupOverdue } from '@/store/backup/backup-selectors';
 import { useAppSelector } from '@/store/hooks';
+
+import { Group } from '../ui/group';
+import { LinkRow } from '../ui/link-row';
 
 export function BackupPrompt(): ReactElement | null {
   const isOverdue = useAppSelector(selectIsBackupOverdue);

@@ -2,12 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
 
-import type { BadgeProps } from '../ui/badge';
-
 import type { CalendarDate } from '@/lib/field-schemas';
 import type { Job } from '@/lib/jobs/job';
 import { getJobStage, JOB_STAGE_LABELS, type JobStage } from '@/lib/jobs/job-status';
 import { isQuoteExpired } from '@/lib/quote/quote-expiry';
+
+import type { BadgeProps } from '../ui/badge';
 
 const STAGE_STYLES: Record<JobStage, Omit<BadgeProps, 'label'>> = {
   draft: { tone: 'neutral' },

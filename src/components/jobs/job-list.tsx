@@ -2,14 +2,6 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
-import { Button } from '../ui/button';
-import { ChipGroup, type ChipOption } from '../ui/chip-group';
-import { EmptyState } from '../ui/empty-state';
-import { GroupedList } from '../ui/grouped-list';
-import { SearchField } from '../ui/search-field';
-
-import { JobRow } from './job-row';
-
 import {
   groupJobsByStage,
   JOB_STAGE_LABELS,
@@ -18,6 +10,14 @@ import {
 } from '@/lib/jobs/job-status';
 import { useAppSelector } from '@/store/hooks';
 import { selectMatchingJobs } from '@/store/jobs/job-list-selectors';
+
+import { Button } from '../ui/button';
+import { ChipGroup, type ChipOption } from '../ui/chip-group';
+import { EmptyState } from '../ui/empty-state';
+import { GroupedList } from '../ui/grouped-list';
+import { SearchField } from '../ui/search-field';
+
+import { JobRow } from './job-row';
 
 type JobFilter = JobStage | 'all';
 

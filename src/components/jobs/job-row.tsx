@@ -2,13 +2,6 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Amount } from '../ui/amount';
-import { Badge } from '../ui/badge';
-import { Row } from '../ui/row';
-import { Text } from '../ui/text';
-
-import { getStatusBadge, LOCKED_BADGE } from './job-badges';
-
 import { describeDeadline, isOverdue } from '@/lib/jobs/deadline';
 import type { Job } from '@/lib/jobs/job';
 import { formatMoney } from '@/lib/money/format-money';
@@ -18,6 +11,13 @@ import { selectClient } from '@/store/clients/client-selectors';
 import { selectIsJobLocked } from '@/store/entitlement/entitlement-selectors';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/session/session-slice';
+
+import { Amount } from '../ui/amount';
+import { Badge } from '../ui/badge';
+import { Row } from '../ui/row';
+import { Text } from '../ui/text';
+
+import { getStatusBadge, LOCKED_BADGE } from './job-badges';
 
 /** Below this width, at a font scale of 1, what stands beside a text moves to its own line. */
 const MIN_TEXT_WIDTH = 100;

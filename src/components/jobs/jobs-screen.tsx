@@ -3,6 +3,10 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { selectIsPro } from '@/store/entitlement/entitlement-selectors';
+import { useAppSelector } from '@/store/hooks';
+import { selectJobCount } from '@/store/jobs/job-selectors';
+
 import { DueReminders } from '../reminders/due-reminders';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -18,10 +22,6 @@ import { QuoteIllustration } from './quote-illustration';
 import { SearchTip } from './search-tip';
 import { SlotMeter } from './slot-meter';
 import { UnsavedEstimateNotices } from './unsaved-estimate-notices';
-
-import { selectIsPro } from '@/store/entitlement/entitlement-selectors';
-import { useAppSelector } from '@/store/hooks';
-import { selectJobCount } from '@/store/jobs/job-selectors';
 
 export function JobsScreen(): ReactElement {
   const jobCount = useAppSelector(selectJobCount);

@@ -1,13 +1,13 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
+import { selectHasProEnded, selectLockedJobCount } from '@/store/entitlement/entitlement-selectors';
+import { useAppSelector } from '@/store/hooks';
+
 import { openPaywall } from '../paywall/paywall-reasons';
 import { useCsvExport } from '../settings/use-csv-export';
 import { Notice } from '../ui/notice';
 import { ProgressBar } from '../ui/progress-bar';
-
-import { selectHasProEnded, selectLockedJobCount } from '@/store/entitlement/entitlement-selectors';
-import { useAppSelector } from '@/store/hooks';
 
 export function LockedJobsNotice(): ReactElement | null {
   const lockedCount = useAppSelector(selectLockedJobCount);

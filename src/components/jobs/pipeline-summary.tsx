@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { OtherCurrencyNote } from '../common/other-currency-note';
-import { useMoneyFormatter } from '../common/use-money-formatter';
-import { Figure } from '../ui/figure';
-import { Text } from '../ui/text';
-
 import { formatCount } from '@/lib/numbers/format-number';
 import { selectCurrency } from '@/store/business/business-selectors';
 import { useAppSelector } from '@/store/hooks';
 import { selectDueSoonCount, selectPipeline } from '@/store/jobs/job-list-selectors';
+
+import { OtherCurrencyNote } from '../common/other-currency-note';
+import { useMoneyFormatter } from '../common/use-money-formatter';
+import { Figure } from '../ui/figure';
+import { Text } from '../ui/text';
 
 export function PipelineSummary(): ReactElement {
   const formatAmount = useMoneyFormatter(useAppSelector(selectCurrency));

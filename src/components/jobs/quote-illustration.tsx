@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 
-import { LogoMark } from '../ui/logo-mark';
-
 import { useTheme } from '@/theme';
+
+import { LogoMark } from '../ui/logo-mark';
 
 const LINES = [
   { color: 'labourFill', width: 74 },

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { parseQueryParam, type LinkParam } from '@/lib/links/link-params';
+
 import { LinkErrorNotice } from '../common/link-error-notice';
 import { StackScreen } from '../ui/stack-screen';
 
 import { JobList } from './job-list';
-
-import { parseQueryParam, type LinkParam } from '@/lib/links/link-params';
 
 /** The results of a search from a link, the voice assistant or a shortcut. */
 export function SearchScreen({ queryParam }: { queryParam: LinkParam }): ReactElement {

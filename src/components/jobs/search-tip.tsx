@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Tip } from '../common/tip';
-
 import { useServices } from '@/services/services-context';
 import type { SystemSearchCapabilities } from '@/services/system-search';
+
+import { Tip } from '../common/tip';
 
 const CAPABILITY_SENTENCES: [keyof SystemSearchCapabilities, string][] = [
   ['systemSearch', 'Your jobs also appear in your phone’s search.'],

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../ui/text';
-
 import { FREE_JOB_LIMIT } from '@/lib/entitlement/free-plan';
 import { useTheme } from '@/theme';
+
+import { Text } from '../ui/text';
 
 export function SlotMeter({ jobCount }: { jobCount: number }): ReactElement {
   const { colors } = useTheme();

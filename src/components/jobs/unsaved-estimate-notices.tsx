@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import type { ReactElement } from 'react';
 
-import { useOperation } from '../common/use-operation';
-import { DISCARD_CHANGES_PROMPT, useConfirmation } from '../ui/confirm-provider';
-import { Notice } from '../ui/notice';
-
 import type { EstimateForm } from '@/lib/estimate/estimate-form';
 import { MAX_NAME_LENGTH } from '@/lib/limits';
 import { selectUnsavedEstimates } from '@/store/estimate/estimate-selectors';
 import { discardUnsavedEstimate } from '@/store/estimate/estimate-thunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectJob } from '@/store/jobs/job-selectors';
+
+import { useOperation } from '../common/use-operation';
+import { DISCARD_CHANGES_PROMPT, useConfirmation } from '../ui/confirm-provider';
+import { Notice } from '../ui/notice';
 
 function UnsavedEstimateNotice({ form: { jobId, title } }: { form: EstimateForm }): ReactElement {
   const dispatch = useAppDispatch();

@@ -5,6 +5,9 @@ import Scale from 'lucide-react-native/icons/scale';
 import SheetIcon from 'lucide-react-native/icons/sheet';
 import type { ReactElement } from 'react';
 
+import { selectIsPro } from '@/store/entitlement/entitlement-selectors';
+import { useAppSelector } from '@/store/hooks';
+
 import { Button } from '../ui/button';
 import { Group } from '../ui/group';
 import { IconTile } from '../ui/icon-tile';
@@ -18,9 +21,6 @@ import { VerticalStack } from '../ui/vertical-stack';
 import { PAYWALL_MESSAGES, type PaywallReason } from './paywall-reasons';
 import { PurchaseActions } from './purchase-actions';
 import { useSubscriptionSummary } from './use-subscription-summary';
-
-import { selectIsPro } from '@/store/entitlement/entitlement-selectors';
-import { useAppSelector } from '@/store/hooks';
 
 const PRO_FEATURES = [
   { icon: InfinityIcon, title: 'Unlimited jobs', subtitle: 'Keep every quote editable' },

@@ -1,13 +1,13 @@
 import { useNavigation } from 'expo-router';
 
-import { useOperation, type Operation } from '../common/use-operation';
-import { showToast } from '../ui/toast';
-
 import { OperationError } from '@/lib/operation-error';
 import { BillingError, type BillingErrorCode } from '@/services/billing';
 import { useServices } from '@/services/services-context';
 import { purchasePro, restorePurchases } from '@/store/entitlement/entitlement-thunks';
 import { useAppDispatch } from '@/store/hooks';
+
+import { useOperation, type Operation } from '../common/use-operation';
+import { showToast } from '../ui/toast';
 
 const BILLING_ERROR_MESSAGES: Record<BillingErrorCode, string> = {
   cancelled: 'You cancelled, so nothing was charged or changed.',

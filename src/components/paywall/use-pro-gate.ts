@@ -1,10 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
 
-import { openPaywall, type PaywallReason } from './paywall-reasons';
-
 import { selectIsPro } from '@/store/entitlement/entitlement-selectors';
 import { useAppStore } from '@/store/hooks';
+
+import { openPaywall, type PaywallReason } from './paywall-reasons';
 
 /** Returns a function that runs `action` on Pro, or else opens the paywall and runs it after a purchase. */
 export function useProGate(reason: PaywallReason, action: () => void): () => void {

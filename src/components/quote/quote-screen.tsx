@@ -7,6 +7,15 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
+import type { Job } from '@/lib/jobs/job';
+import type { LinkParam } from '@/lib/links/link-params';
+import type { QuoteDocument, QuoteLayout } from '@/lib/quote/quote-document';
+import { hasPendingRevision } from '@/lib/quote/quote-revisions';
+import { selectIsJobLocked } from '@/store/entitlement/entitlement-selectors';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectCurrentQuote } from '@/store/quote/quote-selectors';
+import { setQuoteLayout } from '@/store/quote/quote-thunks';
+
 import { NotFoundScreen } from '../common/not-found-screen';
 import { useOperation } from '../common/use-operation';
 import { useStatusChange } from '../job-detail/use-status-change';
@@ -22,15 +31,6 @@ import { StackScreen } from '../ui/stack-screen';
 
 import { QuotePage } from './quote-page';
 import { useQuoteDelivery } from './use-quote-delivery';
-
-import type { Job } from '@/lib/jobs/job';
-import type { LinkParam } from '@/lib/links/link-params';
-import type { QuoteDocument, QuoteLayout } from '@/lib/quote/quote-document';
-import { hasPendingRevision } from '@/lib/quote/quote-revisions';
-import { selectIsJobLocked } from '@/store/entitlement/entitlement-selectors';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectCurrentQuote } from '@/store/quote/quote-selectors';
-import { setQuoteLayout } from '@/store/quote/quote-thunks';
 
 const LAYOUT_OPTIONS: ChipOption<QuoteLayout>[] = [
   { value: 'byCategory', label: 'By category' },

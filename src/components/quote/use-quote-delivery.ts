@@ -1,6 +1,3 @@
-import { useOperation, type Operation } from '../common/use-operation';
-import { useConfirmation } from '../ui/confirm-provider';
-
 import type { Job } from '@/lib/jobs/job';
 import { DISCLAIMER } from '@/lib/notices';
 import { getUserMessage, OperationError } from '@/lib/operation-error';
@@ -10,6 +7,9 @@ import { useAppDispatch, useAppStore } from '@/store/hooks';
 import { selectPrefs } from '@/store/prefs/prefs-selectors';
 import { updatePrefs } from '@/store/prefs/prefs-thunks';
 import { printQuote, shareQuote } from '@/store/quote/quote-thunks';
+
+import { useOperation, type Operation } from '../common/use-operation';
+import { useConfirmation } from '../ui/confirm-provider';
 
 function describeDeliveryError(error: unknown): string {
   return error instanceof OperationError

@@ -1,6 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { useServices } from '@/services/services-context';
+import { useTheme } from '@/theme';
+
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { LogoMark } from '../ui/logo-mark';
@@ -8,9 +11,6 @@ import { Screen } from '../ui/screen';
 import { ScreenBody } from '../ui/screen-body';
 
 import { useRestart } from './use-restart';
-
-import { useServices } from '@/services/services-context';
-import { useTheme } from '@/theme';
 
 const SLOW_LOAD_MS = 5_000;
 

@@ -1,6 +1,13 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
 
+import type { Database } from '@/lib/database/database';
+import { formatCount } from '@/lib/numbers/format-number';
+import { shareBackup } from '@/store/backup/backup-thunks';
+import type { LoadFailure } from '@/store/database/database-slice';
+import { continueWithReadableRecords } from '@/store/database/database-thunks';
+import { useAppDispatch } from '@/store/hooks';
+
 import { useOperation } from '../common/use-operation';
 import { useProgress } from '../common/use-progress';
 import { Button } from '../ui/button';
@@ -11,13 +18,6 @@ import { Screen } from '../ui/screen';
 import { ScreenBody } from '../ui/screen-body';
 
 import { useRestart } from './use-restart';
-
-import type { Database } from '@/lib/database/database';
-import { formatCount } from '@/lib/numbers/format-number';
-import { shareBackup } from '@/store/backup/backup-thunks';
-import type { LoadFailure } from '@/store/database/database-slice';
-import { continueWithReadableRecords } from '@/store/database/database-thunks';
-import { useAppDispatch } from '@/store/hooks';
 
 function describeFailure(failure: LoadFailure): { title: string; message: string } {
   switch (failure.status) {

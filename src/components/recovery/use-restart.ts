@@ -1,6 +1,6 @@
-import { useOperation, type Operation } from '../common/use-operation';
-
 import { useServices } from '@/services/services-context';
+
+import { useOperation, type Operation } from '../common/use-operation';
 
 /** A load is retried by restarting, because iOS forgets a key for the run once its read fails. */
 export function useRestart(): Operation {

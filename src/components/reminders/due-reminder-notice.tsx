@@ -1,14 +1,14 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
 
-import { useOperation } from '../common/use-operation';
-import { Notice } from '../ui/notice';
-
 import type { Job } from '@/lib/jobs/job';
 import { getPendingReminder } from '@/lib/reminders/reminders';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { completeReminder } from '@/store/reminders/reminder-thunks';
 import { selectNow } from '@/store/session/session-slice';
+
+import { useOperation } from '../common/use-operation';
+import { Notice } from '../ui/notice';
 
 export function DueReminderNotice({
   job,

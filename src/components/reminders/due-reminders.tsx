@@ -5,12 +5,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { JobChoiceSheet } from '../common/job-choice-sheet';
-import { Icon } from '../ui/icon';
-import { RaisedTouchable } from '../ui/raised-touchable';
-import { Text } from '../ui/text';
-import { useSheet } from '../ui/use-sheet';
-
 import { toCalendarDate } from '@/lib/dates/calendar-date';
 import { formatDaysAgo } from '@/lib/dates/format-date';
 import type { CalendarDate } from '@/lib/field-schemas';
@@ -20,6 +14,12 @@ import { selectClientsById } from '@/store/clients/client-selectors';
 import { useAppSelector } from '@/store/hooks';
 import { selectDueReminders } from '@/store/reminders/reminder-selectors';
 import { selectToday } from '@/store/session/session-slice';
+
+import { JobChoiceSheet } from '../common/job-choice-sheet';
+import { Icon } from '../ui/icon';
+import { RaisedTouchable } from '../ui/raised-touchable';
+import { Text } from '../ui/text';
+import { useSheet } from '../ui/use-sheet';
 
 function describeReminder({ job, reminder }: JobReminder, today: CalendarDate): string {
   if (reminder.message !== '') return reminder.message;

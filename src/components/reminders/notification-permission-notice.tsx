@@ -1,13 +1,13 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 
-import { useOperation } from '../common/use-operation';
-import { Notice } from '../ui/notice';
-
 import type { Reminder } from '@/lib/jobs/job';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { enableNotifications } from '@/store/reminders/notification-thunks';
 import { selectNotificationPermission, selectNow } from '@/store/session/session-slice';
+
+import { useOperation } from '../common/use-operation';
+import { Notice } from '../ui/notice';
 
 /** Shows while `reminder` is still to come and the app may not send its notification. */
 export function NotificationPermissionNotice({

@@ -1,14 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { useForm } from '../common/use-form';
-import { useOperation } from '../common/use-operation';
-import { Button } from '../ui/button';
-import { ChipGroup } from '../ui/chip-group';
-import { DatePicker } from '../ui/date-picker';
-import { FieldMessage } from '../ui/field-message';
-import { useSheetDiscardGuard } from '../ui/sheet-context';
-import { TextField } from '../ui/text-field';
-
 import { toCalendarDate } from '@/lib/dates/calendar-date';
 import { formatDateTime, formatTime, formatWeekdayDate } from '@/lib/dates/format-date';
 import { combineFields } from '@/lib/forms/form-result';
@@ -19,6 +10,15 @@ import { useServices } from '@/services/services-context';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { setReminder } from '@/store/reminders/reminder-thunks';
 import { selectNow, selectToday } from '@/store/session/session-slice';
+
+import { useForm } from '../common/use-form';
+import { useOperation } from '../common/use-operation';
+import { Button } from '../ui/button';
+import { ChipGroup } from '../ui/chip-group';
+import { DatePicker } from '../ui/date-picker';
+import { FieldMessage } from '../ui/field-message';
+import { useSheetDiscardGuard } from '../ui/sheet-context';
+import { TextField } from '../ui/text-field';
 
 const PRESETS = [
   { label: 'Tomorrow', dayCount: 1 },

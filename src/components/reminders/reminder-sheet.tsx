@@ -1,5 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
+import type { Job } from '@/lib/jobs/job';
+import { getPendingReminder } from '@/lib/reminders/reminders';
+import { selectIsPro } from '@/store/entitlement/entitlement-selectors';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { completeReminder, deleteReminder } from '@/store/reminders/reminder-thunks';
+
 import { useOperation } from '../common/use-operation';
 import { Button } from '../ui/button';
 import { Columns } from '../ui/columns';
@@ -8,12 +14,6 @@ import { Text } from '../ui/text';
 import type { SheetController } from '../ui/use-sheet';
 
 import { ReminderForm } from './reminder-form';
-
-import type { Job } from '@/lib/jobs/job';
-import { getPendingReminder } from '@/lib/reminders/reminders';
-import { selectIsPro } from '@/store/entitlement/entitlement-selectors';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { completeReminder, deleteReminder } from '@/store/reminders/reminder-thunks';
 
 interface ReminderSheetProps {
   controller: SheetController;

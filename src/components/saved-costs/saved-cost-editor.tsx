@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { formatUnitCostInput } from '@/lib/jobs/cost-line-form';
+import type { SavedCost } from '@/lib/saved-costs/saved-cost';
+import { parseSavedCostForm } from '@/lib/saved-costs/saved-cost-form';
+import { useServices } from '@/services/services-context';
+import { useAppDispatch } from '@/store/hooks';
+import { deleteSavedCost, updateSavedCost } from '@/store/saved-costs/saved-cost-thunks';
+
 import { MoneyField } from '../common/money-field';
 import { useForm } from '../common/use-form';
 import { useOperation } from '../common/use-operation';
@@ -10,13 +17,6 @@ import { FieldMessage } from '../ui/field-message';
 import { useSheetDiscardGuard } from '../ui/sheet-context';
 import { NEXT_FIELD_PROPS, TextField } from '../ui/text-field';
 import { showToast } from '../ui/toast';
-
-import { formatUnitCostInput } from '@/lib/jobs/cost-line-form';
-import type { SavedCost } from '@/lib/saved-costs/saved-cost';
-import { parseSavedCostForm } from '@/lib/saved-costs/saved-cost-form';
-import { useServices } from '@/services/services-context';
-import { useAppDispatch } from '@/store/hooks';
-import { deleteSavedCost, updateSavedCost } from '@/store/saved-costs/saved-cost-thunks';
 
 export function SavedCostEditor({
   savedCost,

@@ -2,6 +2,14 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 
+import { formatUnitCost } from '@/lib/money/format-money';
+import { formatCount } from '@/lib/numbers/format-number';
+import type { SavedCost } from '@/lib/saved-costs/saved-cost';
+import { searchSavedCosts } from '@/lib/saved-costs/saved-cost-search';
+import { useServices } from '@/services/services-context';
+import { useAppSelector } from '@/store/hooks';
+import { selectSavedCosts } from '@/store/saved-costs/saved-cost-selectors';
+
 import { COST_KIND_STYLES } from '../costs/cost-kind-styles';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
@@ -15,14 +23,6 @@ import { StackScreen } from '../ui/stack-screen';
 import { useSheet } from '../ui/use-sheet';
 
 import { SavedCostEditor } from './saved-cost-editor';
-
-import { formatUnitCost } from '@/lib/money/format-money';
-import { formatCount } from '@/lib/numbers/format-number';
-import type { SavedCost } from '@/lib/saved-costs/saved-cost';
-import { searchSavedCosts } from '@/lib/saved-costs/saved-cost-search';
-import { useServices } from '@/services/services-context';
-import { useAppSelector } from '@/store/hooks';
-import { selectSavedCosts } from '@/store/saved-costs/saved-cost-selectors';
 
 export function SavedCostsScreen(): ReactElement {
   const { locale } = useServices();

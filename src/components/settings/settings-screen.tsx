@@ -11,6 +11,17 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { DISCLAIMER } from '@/lib/notices';
+import { formatCount } from '@/lib/numbers/format-number';
+import { useServices } from '@/services/services-context';
+import { selectBusiness } from '@/store/business/business-selectors';
+import { selectCanExportCsv, selectIsPro } from '@/store/entitlement/entitlement-selectors';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectPrefs } from '@/store/prefs/prefs-selectors';
+import { updatePrefs } from '@/store/prefs/prefs-thunks';
+import { selectSavedCosts } from '@/store/saved-costs/saved-cost-selectors';
+
+import { useTheme } from '@/theme';
 import { useLastBackupSummary } from '../backup/use-last-backup-summary';
 import { useOperation } from '../common/use-operation';
 import { openPaywall } from '../paywall/paywall-reasons';
@@ -26,17 +37,6 @@ import { TabScreen } from '../ui/tab-screen';
 import { Text } from '../ui/text';
 
 import { useCsvExport } from './use-csv-export';
-
-import { DISCLAIMER } from '@/lib/notices';
-import { formatCount } from '@/lib/numbers/format-number';
-import { useServices } from '@/services/services-context';
-import { selectBusiness } from '@/store/business/business-selectors';
-import { selectCanExportCsv, selectIsPro } from '@/store/entitlement/entitlement-selectors';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectPrefs } from '@/store/prefs/prefs-selectors';
-import { updatePrefs } from '@/store/prefs/prefs-thunks';
-import { selectSavedCosts } from '@/store/saved-costs/saved-cost-selectors';
-import { useTheme } from '@/theme';
 
 function BusinessGroup(): ReactElement {
   const { name } = useAppSelector(selectBusiness);

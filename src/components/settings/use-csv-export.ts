@@ -1,10 +1,10 @@
-import { useOperation } from '../common/use-operation';
-import { useProgress } from '../common/use-progress';
-import { useProGate } from '../paywall/use-pro-gate';
-
 import { selectCanExportCsv } from '@/store/entitlement/entitlement-selectors';
 import { exportJobsCsv } from '@/store/export/csv-thunks';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+
+import { useOperation } from '../common/use-operation';
+import { useProgress } from '../common/use-progress';
+import { useProGate } from '../paywall/use-pro-gate';
 
 /** `fraction` is the progress of a running export. */
 export function useCsvExport(): { exportCsv: () => void; fraction: number | null } {

@@ -1,16 +1,16 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
+import { useServices } from '@/services/services-context';
+import { selectIsDatabaseLoaded, selectLoadFailure } from '@/store/database/database-selectors';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsOnboarded } from '@/store/prefs/prefs-selectors';
+
 import { RestoreScreen } from '../backup/restore-screen';
 import { SetupScreen } from '../business/setup-screen';
 import { LoadingScreen } from '../recovery/loading-screen';
 import { RecoveryScreen } from '../recovery/recovery-screen';
 
 import { useDeferredLink } from './use-deferred-link';
-
-import { useServices } from '@/services/services-context';
-import { selectIsDatabaseLoaded, selectLoadFailure } from '@/store/database/database-selectors';
-import { useAppSelector } from '@/store/hooks';
-import { selectIsOnboarded } from '@/store/prefs/prefs-selectors';
 
 /** Holds back the routes, and so any link, until the data has loaded and setup is complete. */
 export function LaunchGate({ children }: { children: ReactNode }): ReactElement {

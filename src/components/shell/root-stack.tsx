@@ -2,15 +2,15 @@ import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { hideActionToast } from '../ui/toast';
-
-import { ScreenTracker } from './screen-tracker';
-import { useSystemRequests } from './use-system-requests';
-
 import { useServices } from '@/services/services-context';
 import { useAppStore } from '@/store/hooks';
 import { startBackgroundSync } from '@/store/start-background-sync';
 import { useTheme } from '@/theme';
+
+import { hideActionToast } from '../ui/toast';
+
+import { ScreenTracker } from './screen-tracker';
+import { useSystemRequests } from './use-system-requests';
 
 /** They slide up but are not native modals, which would cover the sheets, dialogs and toasts. */
 const TASK_ROUTES = ['jobs/new', 'jobs/[id]/edit', 'paywall'];

@@ -2,13 +2,13 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactElement } from 'react';
 
+import { useServices } from '@/services/services-context';
+
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { Screen } from '../ui/screen';
 import { ScreenBody } from '../ui/screen-body';
 import { navigateBack } from '../ui/stack-screen';
-
-import { useServices } from '@/services/services-context';
 
 /** Replaces the one screen that threw while rendering. */
 export function ScreenError({ error, retry }: ErrorBoundaryProps): ReactElement {

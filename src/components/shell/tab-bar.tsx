@@ -9,12 +9,12 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { useTheme } from '@/theme';
+
 import { Icon } from '../ui/icon';
 import { RaisedTouchable } from '../ui/raised-touchable';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-
-import { useTheme } from '@/theme';
 
 /** iOS has no trait for a tab, so VoiceOver would not announce one as a control. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';

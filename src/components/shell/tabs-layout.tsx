@@ -5,10 +5,7 @@ import { TabBar } from './tab-bar';
 
 export function TabsLayout(): ReactElement {
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" />
       <Tabs.Screen name="clients" />
       <Tabs.Screen name="insights" />

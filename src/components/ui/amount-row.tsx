@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { ColorName } from '@/theme';
+
 import { Amount } from './amount';
 import { Row } from './row';
 import { Text } from './text';
-
-import type { ColorName } from '@/theme';
 
 interface AmountRowProps {
   label: string;

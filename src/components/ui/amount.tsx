@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Text } from './text';
-
 import type { ColorName, TextVariant } from '@/theme';
+
+import { Text } from './text';
 
 interface AmountProps {
   children: string;

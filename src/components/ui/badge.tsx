@@ -2,11 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RADII, useTheme } from '@/theme';
+
 import { Icon } from './icon';
 import { Text } from './text';
 import { TONE_COLORS, type Tone } from './tones';
-
-import { RADII, useTheme } from '@/theme';
 
 export interface BadgeProps {
   label: string;

@@ -10,9 +10,9 @@ import {
 } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { SheetContext } from './sheet-context';
-
 import { MIN_TOUCH_TARGET, TEXT_STYLES, useTheme } from '@/theme';
+
+import { SheetContext } from './sheet-context';
 
 export interface BaseInputProps extends TextInputProps {
   /** The accessible name. */

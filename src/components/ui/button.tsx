@@ -2,12 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { RADII, useTheme, type ColorName } from '@/theme';
+
 import { Icon } from './icon';
 import { RaisedTouchable } from './raised-touchable';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-import { RADII, useTheme, type ColorName } from '@/theme';
 
 const VARIANT_COLORS = {
   primary: { text: 'actionText', background: 'actionBackground' },

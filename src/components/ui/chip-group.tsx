@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useServices } from '@/services/services-context';
+import { RADII, useTheme } from '@/theme';
+
 import { ChipScroller } from './chip-scroller';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-import { useServices } from '@/services/services-context';
-import { RADII, useTheme } from '@/theme';
 
 export interface ChipOption<Value> {
   value: Value;

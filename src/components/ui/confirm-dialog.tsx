@@ -2,12 +2,12 @@ import { type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { RADII, SPACING, TRANSITION_MS, useTheme } from '@/theme';
+
 import { Button } from './button';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
 import { useBackHandler } from './use-back-handler';
-
-import { RADII, SPACING, TRANSITION_MS, useTheme } from '@/theme';
 
 export interface ConfirmOptions {
   title: string;

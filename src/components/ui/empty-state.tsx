@@ -2,10 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING, useTheme } from '@/theme';
+
 import { Icon } from './icon';
 import { Text } from './text';
-
-import { SPACING, useTheme } from '@/theme';
 
 interface EmptyStateProps {
   title: string;

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Text } from './text';
-
 import { SPACING, TEXT_STYLES, type ColorName } from '@/theme';
+
+import { Text } from './text';
 
 /** The widest average character of a formatted amount, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.6;

@@ -1,9 +1,9 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Divider } from './divider';
-
 import { RADII, useTheme } from '@/theme';
+
+import { Divider } from './divider';
 
 /** Rows on one rounded surface, with a divider between them. */
 export function Group({ children }: { children: ReactNode }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Divider } from './divider';
-
 import { RADII, useTheme } from '@/theme';
+
+import { Divider } from './divider';
 
 interface GroupedListRowProps {
   index: number;

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SPACING } from '@/theme';
+
 import { GroupedListRow } from './grouped-list-row';
 import { useScrollEdge } from './use-scroll-edge';
-
-import { SPACING } from '@/theme';
 
 interface GroupedListProps<Item> {
   items: Item[];

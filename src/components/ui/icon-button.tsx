@@ -2,10 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { ColorName } from '@/theme';
+
 import { Icon } from './icon';
 import { Touchable } from './touchable';
-
-import type { ColorName } from '@/theme';
 
 interface IconButtonProps {
   icon: LucideIcon;

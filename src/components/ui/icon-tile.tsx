@@ -2,9 +2,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './icon';
-
 import { RADII, useTheme, type ColorName } from '@/theme';
+
+import { Icon } from './icon';
 
 interface IconTileProps {
   icon: LucideIcon;

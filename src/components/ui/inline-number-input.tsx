@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { DECIMAL_INPUT_PROPS, InputBox, type InputBoxProps } from './input-box';
-
 import { FONTS } from '@/theme';
+
+import { DECIMAL_INPUT_PROPS, InputBox, type InputBoxProps } from './input-box';
 
 const CHARACTER_WIDTH = 10;
 const FRAME_WIDTH = 30;

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RADII, useTheme } from '@/theme';
+
 import { BaseInput, type BaseInputProps } from './base-input';
 import { Text } from './text';
-
-import { RADII, useTheme } from '@/theme';
 
 /** On iOS, a return key type adds the toolbar button that the decimal pad itself lacks. */
 export const DECIMAL_INPUT_PROPS = {

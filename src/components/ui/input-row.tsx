@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldMessage } from './field-message';
-
 import { SPACING } from '@/theme';
+
+import { FieldMessage } from './field-message';
 
 interface InputRowProps {
   /** Laid out from the left edge to the right, wrapping when they do not fit. */

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { ColorName } from '@/theme';
+
 import { Amount } from './amount';
 import { Row } from './row';
 import { Text } from './text';
-
-import type { ColorName } from '@/theme';
 
 /** Below this width of the title, at a font scale of 1, the amount moves to its own line. */
 const MIN_TITLE_WIDTH = 100;

@@ -3,14 +3,14 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RADII, useTheme } from '@/theme';
+
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { TONE_COLORS, type Tone } from './tones';
 import { Touchable } from './touchable';
 import { useAnnouncement } from './use-announcement';
-
-import { RADII, useTheme } from '@/theme';
 
 export interface LabelledAction {
   label: string;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './text';
-
 import { useTheme } from '@/theme';
+
+import { Text } from './text';
 
 interface ProgressBarProps {
   label: string;

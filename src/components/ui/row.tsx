@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Touchable } from './touchable';
-
 import { SPACING } from '@/theme';
+
+import { Touchable } from './touchable';
 
 interface RowProps {
   children: ReactNode;

@@ -7,9 +7,9 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useScrollEdge } from './use-scroll-edge';
-
 import { SPACING, useTheme } from '@/theme';
+
+import { useScrollEdge } from './use-scroll-edge';
 
 const MAX_PINNED_FOOTER_FONT_SCALE = 1.5;
 const MIN_PINNED_FOOTER_WINDOW_HEIGHT = 480;

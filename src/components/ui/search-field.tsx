@@ -3,11 +3,11 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RADII, useTheme } from '@/theme';
+
 import { BaseInput } from './base-input';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
-
-import { RADII, useTheme } from '@/theme';
 
 interface SearchFieldProps {
   label: string;

@@ -3,12 +3,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RADII, useTheme } from '@/theme';
+
 import { Field } from './field';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-import { RADII, useTheme } from '@/theme';
 
 interface SelectFieldProps {
   label: string;

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GroupedListRow } from './grouped-list-row';
-
 import { SPACING } from '@/theme';
+
+import { GroupedListRow } from './grouped-list-row';
 
 interface SheetListProps<Item> {
   items: Item[];

@@ -17,6 +17,8 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SPACING, TRANSITION_MS } from '@/theme';
+
 import { DISCARD_CHANGES_PROMPT, useConfirmation } from './confirm-provider';
 import { IconButton } from './icon-button';
 import { useHiddenBackground } from './overlay-background';
@@ -25,8 +27,6 @@ import { SheetContext } from './sheet-context';
 import { Text } from './text';
 import { useBackHandler } from './use-back-handler';
 import type { SheetController } from './use-sheet';
-
-import { SPACING, TRANSITION_MS } from '@/theme';
 
 const LIST_SNAP_POINTS = ['85%'];
 const ANIMATION_CONFIG = { duration: TRANSITION_MS };

@@ -2,11 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
+import { SPACING, useTheme } from '@/theme';
+
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-import { SPACING, useTheme } from '@/theme';
 
 interface SwitchRowProps {
   icon: LucideIcon;

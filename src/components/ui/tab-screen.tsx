@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '@/theme';
+
 import { Screen } from './screen';
 import { Text } from './text';
-
-import { SPACING } from '@/theme';
 
 interface TabScreenProps {
   title: string;

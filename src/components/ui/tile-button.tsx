@@ -2,11 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RADII, useTheme, type ColorName } from '@/theme';
+
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-import { RADII, useTheme, type ColorName } from '@/theme';
 
 interface TileButtonProps {
   icon: LucideIcon;

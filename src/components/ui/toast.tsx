@@ -7,12 +7,12 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { RADII, SPACING, useTheme } from '@/theme';
+
 import { Icon } from './icon';
 import type { LabelledAction } from './notice';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-import { RADII, SPACING, useTheme } from '@/theme';
 
 const TOAST_ICONS = { success: CircleCheck, info: Info, error: CircleAlert };
 const SHORT_DURATION_MS = 3_000;

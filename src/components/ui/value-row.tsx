@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ColorName } from '@/theme';
+
 import { FieldMessage } from './field-message';
 import { Row } from './row';
 import { Text } from './text';
-
-import type { ColorName } from '@/theme';
 
 interface ValueRowProps {
   label: string;

@@ -17,7 +17,7 @@ export interface MergeCounts {
   updatedCount: number;
 }
 
-export interface RestorePreview {
+interface RestorePreview {
   jobs: MergeCounts;
   clients: MergeCounts;
   savedCosts: MergeCounts;

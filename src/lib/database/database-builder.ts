@@ -1,6 +1,6 @@
 import { EMPTY_DATABASE, isCollectionName, type Database, type TableName } from './database';
 
-export interface DatabaseBuilder {
+interface DatabaseBuilder {
   /** The caller has checked that `record` belongs in `table`. */
   addRecord(table: TableName, record: unknown): void;
   getDatabase(): Database;

@@ -15,7 +15,7 @@ interface NewFormContext {
 }
 
 /** Values that a link or another screen passes to a new estimate. */
-export interface EstimatePrefill {
+interface EstimatePrefill {
   client?: Client;
   cost?: number;
   marginPct?: number;

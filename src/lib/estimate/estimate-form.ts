@@ -43,7 +43,6 @@ export const unsavedEstimateSchema = z.object({
   updatedAt: timestampSchema,
 });
 
-export type PriceEntry = z.infer<typeof priceEntrySchema>;
 export type ClientEntry = z.infer<typeof clientEntrySchema>;
 export type EstimateForm = z.infer<typeof estimateFormSchema>;
 export type UnsavedEstimate = z.infer<typeof unsavedEstimateSchema>;

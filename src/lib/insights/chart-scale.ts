@@ -1,7 +1,7 @@
 const TARGET_INTERVAL_COUNT = 4;
 const ROUND_MULTIPLIERS = [1, 2, 5, 10];
 
-export interface ChartScale {
+interface ChartScale {
   min: number;
   max: number;
   /** Round amounts between `min` and `max`, ascending. They include 0. */

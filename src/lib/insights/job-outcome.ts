@@ -5,7 +5,7 @@ import type { Job } from '../jobs/job';
 import { memoizeByObject } from '../memoize';
 import { calculateActuals, type Actuals } from '../pricing/actuals';
 
-export interface JobOutcome {
+interface JobOutcome {
   /** Null unless the job is completed. */
   completedMonth: CalendarMonth | null;
   /** The client's answer to the quote, or null while there is none. */

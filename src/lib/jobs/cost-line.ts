@@ -6,7 +6,7 @@ export const COST_KINDS = ['labour', 'material', 'overhead', 'other'] as const;
 export type CostKind = (typeof COST_KINDS)[number];
 
 export const LABOUR_UNITS = ['hour', 'day'] as const;
-export type LabourUnit = (typeof LABOUR_UNITS)[number];
+type LabourUnit = (typeof LABOUR_UNITS)[number];
 
 export const costLineSchema = z.object({
   id: idSchema,

@@ -3,7 +3,7 @@ import type { Timestamp } from '../field-schemas';
 import type { Job, JobStatus } from './job';
 import { JOB_STAGE_LABELS } from './job-status';
 
-export interface HistoryEntry {
+interface HistoryEntry {
   key: string;
   label: string;
   at: Timestamp;

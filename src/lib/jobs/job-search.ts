@@ -5,7 +5,7 @@ import { normalizeSearchText } from '../search/search-text';
 
 import type { Job } from './job';
 
-export interface JobSearchEntry {
+interface JobSearchEntry {
   job: Job;
   client: Client | undefined;
   /** The normalised title, reference, scope and client name. */

@@ -84,4 +84,3 @@ export const jobSchema = z.object({
 export type Job = z.infer<typeof jobSchema>;
 export type StatusEvent = z.infer<typeof statusEventSchema>;
 export type Reminder = z.infer<typeof reminderSchema>;
-export type QuoteRevision = z.infer<typeof quoteRevisionSchema>;

@@ -3,7 +3,7 @@ import { sumAmounts } from '../money/decimal';
 import type { Job } from './job';
 import { isInPipeline } from './job-status';
 
-export interface Pipeline {
+interface Pipeline {
   /** Excludes tax. */
   value: number;
   /** Open jobs that `value` leaves out. */

@@ -30,7 +30,7 @@ body {
 h1, header p, .details p, td { text-align: left; }
 .label, th { color: var(--secondary-text); font-size: 12px; font-weight: 600; }
 
-header { display: flex; align-items: flex-start; gap: 24px; padding: 8px 0 28px; border-bottom: 2px solid var(--text); }
+header { display: flex; align-items: flex-start; gap: 24px; padding: 0 0 20px; border-bottom: 2px solid var(--text); }
 h1, .document-type { font-size: 28px; font-weight: 700; letter-spacing: -0.02em; line-height: 1.2; }
 h1 { margin-bottom: 8px; }
 h1.long { font-size: 20px; }
@@ -41,11 +41,11 @@ h1.long { font-size: 20px; }
 .document-type { margin-bottom: 7px; color: var(--accent); }
 .quote-ref, .client-name { font-size: 16px; font-weight: 600; line-height: 1.35; }
 
-.details { display: flex; padding: 18px 0; border-bottom: 1px solid var(--divider); }
+.details { display: flex; padding: 14px 0; border-bottom: 1px solid var(--divider); }
 .client { width: 50%; padding-right: 24px; }
 .date { width: 25%; }
 
-h2 { margin: 30px 0 8px; font-size: 22px; letter-spacing: -0.015em; line-height: 1.25; }
+h2 { margin: 24px 0 8px; font-size: 22px; letter-spacing: -0.015em; line-height: 1.25; }
 h2.long { font-size: 18px; }
 h2, h3 { break-after: avoid; }
 
@@ -53,11 +53,11 @@ table { width: 100%; border-collapse: separate; border-spacing: 0; }
 tr { break-inside: avoid; }
 td { vertical-align: top; }
 th { text-align: left; }
-.lines { margin-top: 24px; }
+.lines { margin-top: 16px; }
 .lines thead { display: table-header-group; break-after: avoid; }
 .lines th { padding: 8px 0; border-bottom: 1px solid var(--secondary-text); white-space: nowrap; }
 .lines td { padding: 12px 0; border-bottom: 1px solid var(--divider); font-size: 15px; }
-.lines.itemized td { padding-block: 8px; font-size: 14px; }
+.lines.itemized td { padding-block: 6px; font-size: 14px; }
 .lines .quantity, .lines .amount { width: 1%; padding-left: 28px; }
 .quantity, .amount { font-variant-numeric: tabular-nums; text-align: right; white-space: nowrap; }
 td.quantity span { display: block; width: max-content; max-width: 150px; margin-left: auto; color: var(--secondary-text); }
@@ -72,7 +72,7 @@ td.amount, dd { font-weight: 600; }
   break-before: avoid;
   break-inside: avoid;
 }
-.totals div { display: flex; justify-content: space-between; gap: 28px; padding: 5px 14px; }
+.totals div { display: flex; justify-content: space-between; gap: 28px; padding: 4px 14px; }
 .totals .total {
   margin: 8px 0;
   padding-block: 11px;
@@ -83,7 +83,7 @@ td.amount, dd { font-weight: 600; }
 .total dt, .total dd { font-weight: 700; }
 
 .terms { margin-top: 22px; }
-.acceptance { display: flex; gap: 28px; padding-top: 56px; break-before: avoid; break-inside: avoid; }
+.acceptance { display: flex; gap: 28px; padding-top: 48px; break-before: avoid; break-inside: avoid; }
 .acceptance p { flex: 1; padding-top: 7px; border-top: 1px solid var(--secondary-text); }
 .acceptance p:first-child { flex: 2; }
 `;

@@ -5,7 +5,7 @@ import type { DecimalSeparator } from '../locale/device-locale';
 
 import type { SavedCost } from './saved-cost';
 
-export type SavedCostValues = Pick<SavedCost, 'description' | 'unit' | 'unitCost'>;
+type SavedCostValues = Pick<SavedCost, 'description' | 'unit' | 'unitCost'>;
 
 export function parseSavedCostForm(
   form: Record<keyof SavedCostValues, string>,

@@ -1,6 +1,6 @@
 type RequestListener = (href: string) => void;
 
-export interface RequestEmitter {
+interface RequestEmitter {
   /** Without a listener, the most recent `href` is buffered for the next one that subscribes. */
   emitRequest(href: string): void;
   subscribeToRequests(listener: RequestListener): () => void;

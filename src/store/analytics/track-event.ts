@@ -1,8 +1,8 @@
+import type { AnalyticsEventName, AnalyticsEvents } from '@/lib/analytics/analytics-events';
+
 import { selectIsDatabaseLoaded } from '../database/database-selectors';
 import { selectIsOnboarded, selectPrefs } from '../prefs/prefs-selectors';
 import type { AppThunk } from '../store-types';
-
-import type { AnalyticsEventName, AnalyticsEvents } from '@/lib/analytics/analytics-events';
 
 /** Sends nothing before the user has seen the first-run notice, or while the toggle is off. */
 export function trackEvent<Name extends AnalyticsEventName>(

@@ -1,5 +1,8 @@
 import * as fc from 'fast-check';
 
+import { applyChanges } from '@/lib/database/apply-changes';
+import { MAX_BACKUP_BYTES } from '@/lib/limits';
+
 import { generateDatabase } from '../../../dev/sample-data/generate-database';
 import { buildDatabase } from '../../../tests/support/build-database';
 import {
@@ -14,9 +17,6 @@ import { deleteClient } from '../clients/client-thunks';
 
 import { createBackup, shareBackup } from './backup-thunks';
 import { pickBackup, restoreBackup } from './restore-thunks';
-
-import { applyChanges } from '@/lib/database/apply-changes';
-import { MAX_BACKUP_BYTES } from '@/lib/limits';
 
 const NOW = new Date('2027-01-10T09:00:00.000Z');
 const LATER_TIME = '2027-01-09T09:00:00.000Z';

@@ -1,11 +1,11 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
+import { isBackupOverdue } from '@/lib/backup/backup-age';
+
 import { selectJobsNewestFirst } from '../jobs/job-selectors';
 import { selectPrefs } from '../prefs/prefs-selectors';
 import { selectNow } from '../session/session-slice';
 import type { RootState } from '../store-types';
-
-import { isBackupOverdue } from '@/lib/backup/backup-age';
 
 export function selectLastBackupAt(state: RootState): string | null {
   return selectPrefs(state).lastBackupAt;

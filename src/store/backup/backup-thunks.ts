@@ -1,12 +1,3 @@
-import { trackEvent } from '../analytics/track-event';
-import { selectDatabase } from '../database/database-selectors';
-import { commitChanges } from '../database/database-thunks';
-import { writeExportFile, type ProgressListener } from '../export/write-export-file';
-import { selectJobCount } from '../jobs/job-selectors';
-import { selectPrefs } from '../prefs/prefs-selectors';
-import { selectToday } from '../session/session-slice';
-import type { AppThunk } from '../store-types';
-
 import {
   buildBackupFileName,
   formatBackupEntries,
@@ -18,6 +9,15 @@ import { countUtf8Bytes } from '@/lib/count-utf8-bytes';
 import type { Database } from '@/lib/database/database';
 import { MAX_BACKUP_BYTES } from '@/lib/limits';
 import { OperationError } from '@/lib/operation-error';
+
+import { trackEvent } from '../analytics/track-event';
+import { selectDatabase } from '../database/database-selectors';
+import { commitChanges } from '../database/database-thunks';
+import { writeExportFile, type ProgressListener } from '../export/write-export-file';
+import { selectJobCount } from '../jobs/job-selectors';
+import { selectPrefs } from '../prefs/prefs-selectors';
+import { selectToday } from '../session/session-slice';
+import type { AppThunk } from '../store-types';
 
 /** Writes `database` to a backup file and opens the share sheet. It changes no stored data. */
 export function shareBackup(

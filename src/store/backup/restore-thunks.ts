@@ -1,10 +1,3 @@
-import { trackEvent } from '../analytics/track-event';
-import { selectDatabase } from '../database/database-selectors';
-import { commitChanges } from '../database/database-thunks';
-import type { ProgressListener } from '../export/write-export-file';
-import { selectJobCount } from '../jobs/job-selectors';
-import type { AppThunk } from '../store-types';
-
 import type { Backup } from '@/lib/backup/backup-format';
 import { filterNewerRecords, mergeBusiness, mergePrefs } from '@/lib/backup/merge-backup';
 import { parseBackup, type BackupResult } from '@/lib/backup/parse-backup';
@@ -13,6 +6,13 @@ import type { DatabaseChanges } from '@/lib/database/apply-changes';
 import type { Database } from '@/lib/database/database';
 import { MAX_BACKUP_BYTES } from '@/lib/limits';
 import { OperationError } from '@/lib/operation-error';
+
+import { trackEvent } from '../analytics/track-event';
+import { selectDatabase } from '../database/database-selectors';
+import { commitChanges } from '../database/database-thunks';
+import type { ProgressListener } from '../export/write-export-file';
+import { selectJobCount } from '../jobs/job-selectors';
+import type { AppThunk } from '../store-types';
 
 const RESTORE_BATCH_SIZE = 250;
 

@@ -1,13 +1,13 @@
-import { selectDatabase } from '../database/database-selectors';
-import { selectIsJobLocked } from '../entitlement/entitlement-selectors';
-import { selectJobsNewestFirst } from '../jobs/job-selectors';
-import type { RootState } from '../store-types';
-
 import { getInitialBusinessValues, type BusinessValues } from '@/lib/business/business-form';
 import type { BusinessProfile } from '@/lib/business/business-profile';
 import { findRecord } from '@/lib/database/database';
 import type { Job } from '@/lib/jobs/job';
 import type { DeviceLocale } from '@/lib/locale/device-locale';
+
+import { selectDatabase } from '../database/database-selectors';
+import { selectIsJobLocked } from '../entitlement/entitlement-selectors';
+import { selectJobsNewestFirst } from '../jobs/job-selectors';
+import type { RootState } from '../store-types';
 
 /** Throws before setup; no route renders before that. */
 export function selectBusiness(state: RootState): BusinessProfile {

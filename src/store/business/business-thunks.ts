@@ -1,9 +1,3 @@
-import { selectDatabase } from '../database/database-selectors';
-import { commitChanges } from '../database/database-thunks';
-import type { AppThunk } from '../store-types';
-
-import { selectEditableDraftsNotIn } from './business-selectors';
-
 import type { BusinessValues } from '@/lib/business/business-form';
 import { findUnusedLogoIds } from '@/lib/business/unused-logos';
 import { findRecord, type Database } from '@/lib/database/database';
@@ -11,6 +5,12 @@ import type { UnsavedEstimate } from '@/lib/estimate/estimate-form';
 import type { Timestamp } from '@/lib/field-schemas';
 import type { Job } from '@/lib/jobs/job';
 import { calculateEstimate } from '@/lib/pricing/estimate';
+
+import { selectDatabase } from '../database/database-selectors';
+import { commitChanges } from '../database/database-thunks';
+import type { AppThunk } from '../store-types';
+
+import { selectEditableDraftsNotIn } from './business-selectors';
 
 /** Keeps the amounts and rounds the price to the minor unit of `currency`. */
 function relabelCurrency(job: Job, currency: string, now: Timestamp): Job {

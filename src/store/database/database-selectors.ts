@@ -1,8 +1,8 @@
+import type { Database } from '@/lib/database/database';
+
 import type { RootState } from '../store-types';
 
 import type { LoadFailure } from './database-slice';
-
-import type { Database } from '@/lib/database/database';
 
 export function selectIsDatabaseLoaded(state: RootState): boolean {
   return state.database.committed !== null;

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { LoadResult } from '../persistence/storage-engine';
-
 import type { Database } from '@/lib/database/database';
+
+import type { LoadResult } from '../persistence/storage-engine';
 
 export type LoadFailure = Exclude<LoadResult, { status: 'ready' }>;
 

@@ -1,10 +1,10 @@
-import type { AppThunk, RootState } from '../store-types';
-
-import { setLoadResult } from './database-slice';
-
 import { applyChanges, type DatabaseChanges } from '@/lib/database/apply-changes';
 import type { Timestamp } from '@/lib/field-schemas';
 import { OperationError } from '@/lib/operation-error';
+
+import type { AppThunk, RootState } from '../store-types';
+
+import { setLoadResult } from './database-slice';
 
 /**
  * The only way to change stored data. `buildChanges` runs after all earlier commits, so it sees

@@ -1,8 +1,8 @@
+import type { Services } from '@/services/services';
+
 import type { AppStore } from '../store-types';
 
 import { selectDatabase } from './database-selectors';
-
-import type { Services } from '@/services/services';
 
 /**
  * Runs `sync` now, after each change to a job or client, and on each return to the foreground.

@@ -1,10 +1,10 @@
+import { isProActive, type Entitlement } from '@/lib/entitlement/entitlement';
+import { FREE_JOB_LIMIT } from '@/lib/entitlement/free-plan';
+
 import { selectDatabase } from '../database/database-selectors';
 import { selectJobCount, selectJobsNewestFirst } from '../jobs/job-selectors';
 import { selectNow } from '../session/session-slice';
 import type { RootState } from '../store-types';
-
-import { isProActive, type Entitlement } from '@/lib/entitlement/entitlement';
-import { FREE_JOB_LIMIT } from '@/lib/entitlement/free-plan';
 
 export function selectEntitlement(state: RootState): Entitlement {
   return selectDatabase(state).entitlement;

@@ -1,8 +1,8 @@
+import type { Services } from '@/services/services';
+
 import type { AppStore } from '../store-types';
 
 import { refreshEntitlement } from './entitlement-thunks';
-
-import type { Services } from '@/services/services';
 
 /** Checks the entitlement now and on each return to the foreground. */
 export function startEntitlementSync(store: AppStore, { application }: Services): () => void {

@@ -1,11 +1,11 @@
+import { applySubscriptionStatus } from '@/lib/entitlement/entitlement';
+import type { SubscriptionStatus } from '@/services/billing';
+
 import { trackEvent } from '../analytics/track-event';
 import { commitChanges } from '../database/database-thunks';
 import type { AppThunk } from '../store-types';
 
 import { selectEntitlement } from './entitlement-selectors';
-
-import { applySubscriptionStatus } from '@/lib/entitlement/entitlement';
-import type { SubscriptionStatus } from '@/services/billing';
 
 function cacheEntitlement(status: SubscriptionStatus): AppThunk<Promise<void>> {
   return commitChanges((state, now) => ({

@@ -1,3 +1,5 @@
+import { createDuplicateForm } from '@/lib/estimate/create-estimate-form';
+
 import {
   buildClient,
   buildCostLine,
@@ -19,8 +21,6 @@ import { changeJobStatus } from '../jobs/status-thunks';
 
 import { selectUnsavedEstimates, selectUnsavedForm } from './estimate-selectors';
 import { autosaveEstimate, discardUnsavedEstimate } from './estimate-thunks';
-
-import { createDuplicateForm } from '@/lib/estimate/create-estimate-form';
 
 const HIGHER_COST_LINES = [buildCostLine({ unitCost: 1500 })];
 

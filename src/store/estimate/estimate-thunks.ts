@@ -1,12 +1,3 @@
-import { trackEvent } from '../analytics/track-event';
-import { selectJobClient } from '../clients/client-selectors';
-import { selectDatabase } from '../database/database-selectors';
-import { commitChanges } from '../database/database-thunks';
-import { selectCanCreateJob } from '../entitlement/entitlement-selectors';
-import { requireCostLineLimit, requireEditableJob } from '../jobs/job-guards';
-import { selectJob, selectJobCount } from '../jobs/job-selectors';
-import type { AppThunk, RootState } from '../store-types';
-
 import { resolveClient } from '@/lib/clients/resolve-client';
 import type { DatabaseChanges } from '@/lib/database/apply-changes';
 import { applyEstimate, createJob, isSentQuoteChanged } from '@/lib/estimate/apply-estimate';
@@ -17,6 +8,15 @@ import type { Job } from '@/lib/jobs/job';
 import { OperationError } from '@/lib/operation-error';
 import { formatQuoteRef } from '@/lib/quote/quote-ref';
 import { rememberCosts } from '@/lib/saved-costs/remember-costs';
+
+import { trackEvent } from '../analytics/track-event';
+import { selectJobClient } from '../clients/client-selectors';
+import { selectDatabase } from '../database/database-selectors';
+import { commitChanges } from '../database/database-thunks';
+import { selectCanCreateJob } from '../entitlement/entitlement-selectors';
+import { requireCostLineLimit, requireEditableJob } from '../jobs/job-guards';
+import { selectJob, selectJobCount } from '../jobs/job-selectors';
+import type { AppThunk, RootState } from '../store-types';
 
 function buildNewJob(
   state: RootState,

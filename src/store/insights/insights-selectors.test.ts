@@ -1,11 +1,11 @@
+import * as actuals from '@/lib/pricing/actuals';
+
 import { buildJobs } from '../../../tests/support/builders';
 import { createTestStore } from '../../../tests/support/create-test-store';
 import { updateJobDetails } from '../jobs/job-thunks';
 
 import { selectInsights } from './insights-selectors';
 import { prepareInsights } from './insights-thunks';
-
-import * as actuals from '@/lib/pricing/actuals';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());

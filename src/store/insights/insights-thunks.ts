@@ -1,9 +1,9 @@
+import { splitIntoBatches } from '@/lib/batches';
+import { getJobOutcome } from '@/lib/insights/job-outcome';
+
 import type { ProgressListener } from '../export/write-export-file';
 import { selectJobsNewestFirst } from '../jobs/job-selectors';
 import type { AppThunk } from '../store-types';
-
-import { splitIntoBatches } from '@/lib/batches';
-import { getJobOutcome } from '@/lib/insights/job-outcome';
 
 /** The number of jobs whose outcomes take about one frame to calculate. */
 export const OUTCOME_BATCH_SIZE = 250;

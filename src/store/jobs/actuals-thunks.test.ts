@@ -1,10 +1,10 @@
+import { COST_KINDS, filterByPhase } from '@/lib/jobs/cost-line';
+
 import { buildCostLine, buildSentJob } from '../../../tests/support/builders';
 import { createTestStore } from '../../../tests/support/create-test-store';
 
 import { copyEstimateToActuals, removeActualLine, saveActualLine } from './actuals-thunks';
 import { changeJobStatus } from './status-thunks';
-
-import { COST_KINDS, filterByPhase } from '@/lib/jobs/cost-line';
 
 const ACTUAL_LINE = buildCostLine({ phase: 'actual', unitCost: 350 });
 

@@ -1,12 +1,12 @@
-import { selectIsJobLocked } from '../entitlement/entitlement-selectors';
-import type { RootState } from '../store-types';
-
-import { selectJob } from './job-selectors';
-
 import type { CostLine } from '@/lib/jobs/cost-line';
 import type { Job } from '@/lib/jobs/job';
 import { MAX_COST_LINE_COUNT } from '@/lib/limits';
 import { OperationError } from '@/lib/operation-error';
+
+import { selectIsJobLocked } from '../entitlement/entitlement-selectors';
+import type { RootState } from '../store-types';
+
+import { selectJob } from './job-selectors';
 
 export function requireJob(state: RootState, jobId: string): Job {
   const job = selectJob(state, jobId);

@@ -1,11 +1,11 @@
+import * as searchText from '@/lib/search/search-text';
+
 import { buildJobs } from '../../../tests/support/builders';
 import { createTestStore } from '../../../tests/support/create-test-store';
 import { updateClient } from '../clients/client-thunks';
 
 import { selectMatchingJobs } from './job-list-selectors';
 import { updateJobDetails } from './job-thunks';
-
-import * as searchText from '@/lib/search/search-text';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());

@@ -1,18 +1,18 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
-import { selectCurrency } from '../business/business-selectors';
-import { selectClientsById } from '../clients/client-selectors';
-import { selectToday } from '../session/session-slice';
-import type { RootState } from '../store-types';
-
-import { selectJobsNewestFirst } from './job-selectors';
-
 import { isDueSoon } from '@/lib/jobs/deadline';
 import type { Job } from '@/lib/jobs/job';
 import { prioritizeUrgentJobs } from '@/lib/jobs/job-order';
 import { buildJobSearchEntries, searchJobs } from '@/lib/jobs/job-search';
 import { calculatePipeline } from '@/lib/jobs/pipeline';
 import { splitSearchQuery } from '@/lib/search/search-text';
+
+import { selectCurrency } from '../business/business-selectors';
+import { selectClientsById } from '../clients/client-selectors';
+import { selectToday } from '../session/session-slice';
+import type { RootState } from '../store-types';
+
+import { selectJobsNewestFirst } from './job-selectors';
 
 export const selectPipeline = createSelector(
   [selectJobsNewestFirst, selectCurrency],

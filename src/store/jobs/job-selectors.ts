@@ -1,13 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectDatabase } from '../database/database-selectors';
-import type { RootState } from '../store-types';
-
 import { findRecord, type Collection } from '@/lib/database/database';
 import type { Job } from '@/lib/jobs/job';
 import { compareJobsNewestFirst } from '@/lib/jobs/job-order';
 
-export function selectJobsById(state: RootState): Collection<Job> {
+import { selectDatabase } from '../database/database-selectors';
+import type { RootState } from '../store-types';
+
+function selectJobsById(state: RootState): Collection<Job> {
   return selectDatabase(state).jobs;
 }
 

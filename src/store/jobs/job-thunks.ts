@@ -1,3 +1,7 @@
+import { findUnusedLogoIds } from '@/lib/business/unused-logos';
+import type { Timestamp } from '@/lib/field-schemas';
+import type { Job } from '@/lib/jobs/job';
+
 import { trackEvent } from '../analytics/track-event';
 import { selectDatabase } from '../database/database-selectors';
 import { commitChanges } from '../database/database-thunks';
@@ -5,10 +9,6 @@ import type { AppThunk, RootState } from '../store-types';
 
 import { requireEditableJob } from './job-guards';
 import { selectJobCount } from './job-selectors';
-
-import { findUnusedLogoIds } from '@/lib/business/unused-logos';
-import type { Timestamp } from '@/lib/field-schemas';
-import type { Job } from '@/lib/jobs/job';
 
 /** Commits the result of `updateFields`, unless the job is missing or locked. */
 export function updateJob(

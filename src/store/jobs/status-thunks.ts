@@ -1,13 +1,13 @@
+import type { Job, JobStatus } from '@/lib/jobs/job';
+import { canChangeStatus } from '@/lib/jobs/job-status';
+import { OperationError } from '@/lib/operation-error';
+import { recordSentQuote } from '@/lib/quote/quote-revisions';
+
 import { trackEvent } from '../analytics/track-event';
 import { selectCurrentQuote } from '../quote/quote-selectors';
 import type { AppThunk } from '../store-types';
 
 import { updateJob } from './job-thunks';
-
-import type { Job, JobStatus } from '@/lib/jobs/job';
-import { canChangeStatus } from '@/lib/jobs/job-status';
-import { OperationError } from '@/lib/operation-error';
-import { recordSentQuote } from '@/lib/quote/quote-revisions';
 
 export function changeJobStatus(jobId: string, status: JobStatus): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { createId }) => {

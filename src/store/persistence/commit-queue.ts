@@ -1,13 +1,13 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 
+import { applyChanges } from '@/lib/database/apply-changes';
+import type { Database } from '@/lib/database/database';
+import type { Logger } from '@/services/logger';
+
 import { commitDatabase, stageDatabase } from '../database/database-slice';
 
 import type { WriteResult } from './persist-config';
 import type { StorageEngine } from './storage-engine';
-
-import { applyChanges } from '@/lib/database/apply-changes';
-import type { Database } from '@/lib/database/database';
-import type { Logger } from '@/services/logger';
 
 interface CommitQueueDependencies {
   dispatch: Dispatch;

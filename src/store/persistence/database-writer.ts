@@ -1,10 +1,10 @@
-import { findChangedAddresses, getRecordAt, TABLE_WRITE_ORDER } from './diff-database';
-import { encodeRecord } from './record-codec';
-import { formatStorageKey, MANIFEST_SYNC_KEY, type RecordAddress } from './storage-keys';
-
 import type { Database } from '@/lib/database/database';
 import { OperationError } from '@/lib/operation-error';
 import type { KeyValueStorage, StorageEntry } from '@/services/storage';
+
+import { findChangedAddresses, getRecordAt, TABLE_WRITE_ORDER } from './diff-database';
+import { encodeRecord } from './record-codec';
+import { formatStorageKey, MANIFEST_SYNC_KEY, type RecordAddress } from './storage-keys';
 
 export interface DatabaseWriter {
   /** Writes the records that differ from storage. Calls must not overlap. */

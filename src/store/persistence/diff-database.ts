@@ -1,5 +1,3 @@
-import type { RecordAddress } from './storage-keys';
-
 import {
   findRecord,
   isCollectionName,
@@ -7,6 +5,8 @@ import {
   type Database,
   type TableName,
 } from '@/lib/database/database';
+
+import type { RecordAddress } from './storage-keys';
 
 /**
  * A record is written after the records that it references and removed before them, so a kill

@@ -1,12 +1,12 @@
 import { ZodArray, ZodNumber, type ZodObject, ZodString, type ZodTypeAny } from 'zod/v3';
 
-import type { RecordAddress } from './storage-keys';
-
 import { countUtf8Bytes } from '@/lib/count-utf8-bytes';
 import type { TableName } from '@/lib/database/database';
 import { migrateRecord, SCHEMA_VERSION } from '@/lib/database/migrations';
 import { RECORD_SCHEMAS, validateRecord } from '@/lib/database/record-schemas';
 import { OperationError } from '@/lib/operation-error';
+
+import type { RecordAddress } from './storage-keys';
 
 /** Android writes a row of more than about 2 MB but cannot read it back. */
 const MAX_VALUE_BYTES = 1_900_000;
@@ -16,7 +16,7 @@ const MAX_VALUE_BYTES = 1_900_000;
  */
 const MIN_VALUE_LENGTH = 1_025;
 
-export type DecodedRecord =
+type DecodedRecord =
   | { status: 'valid'; table: TableName; record: unknown }
   | { status: 'corrupt' }
   | { status: 'newerVersion' };

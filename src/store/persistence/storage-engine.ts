@@ -1,11 +1,11 @@
-import { createDatabaseWriter, type DatabaseWriter } from './database-writer';
-import { readDatabase } from './read-database';
-import { formatQuarantineKey } from './storage-keys';
-
 import type { Database } from '@/lib/database/database';
 import { repairDatabase } from '@/lib/database/repair-database';
 import type { Services } from '@/services/services';
 import type { StorageEntry } from '@/services/storage';
+
+import { createDatabaseWriter, type DatabaseWriter } from './database-writer';
+import { readDatabase } from './read-database';
+import { formatQuarantineKey } from './storage-keys';
 
 export type LoadResult =
   | { status: 'ready'; database: Database }

@@ -1,7 +1,7 @@
+import type { AppPrefs } from '@/lib/prefs/app-prefs';
+
 import { selectDatabase } from '../database/database-selectors';
 import type { RootState } from '../store-types';
-
-import type { AppPrefs } from '@/lib/prefs/app-prefs';
 
 export function selectPrefs(state: RootState): AppPrefs {
   return selectDatabase(state).prefs;

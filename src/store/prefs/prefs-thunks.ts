@@ -1,9 +1,9 @@
+import type { AppPrefs, TipId } from '@/lib/prefs/app-prefs';
+
 import { commitChanges } from '../database/database-thunks';
 import type { AppThunk } from '../store-types';
 
 import { selectPrefs } from './prefs-selectors';
-
-import type { AppPrefs, TipId } from '@/lib/prefs/app-prefs';
 
 export function updatePrefs(changes: Partial<AppPrefs>): AppThunk<Promise<void>> {
   return commitChanges((state, now) => ({

@@ -1,10 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { getPaperSize } from '@/lib/business/region-defaults';
+import type { Job } from '@/lib/jobs/job';
 import type { DeviceLocale } from '@/lib/locale/device-locale';
 import type { QuoteDocument } from '@/lib/quote/quote-document';
 import { renderQuoteHtml } from '@/lib/quote/quote-html';
-import type { Job } from '@/lib/jobs/job';
 import { getCurrentQuote } from '@/lib/quote/quote-revisions';
 
 import { selectBusiness, selectLogoDataUri } from '../business/business-selectors';

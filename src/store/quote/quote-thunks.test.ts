@@ -1,3 +1,5 @@
+import { hasPendingRevision } from '@/lib/quote/quote-revisions';
+
 import { buildCostLine, buildJob, buildJobs, buildSentJob } from '../../../tests/support/builders';
 import { createTestStore } from '../../../tests/support/create-test-store';
 import { editBusiness, editEstimate, saveNewJob } from '../../../tests/support/estimate-builders';
@@ -9,8 +11,6 @@ import { changeJobStatus } from '../jobs/status-thunks';
 
 import { selectCurrentQuote } from './quote-selectors';
 import { printQuote, setQuoteLayout, shareQuote } from './quote-thunks';
-
-import { hasPendingRevision } from '@/lib/quote/quote-revisions';
 
 const NEW_PRICE = { priceEntry: { source: 'price', text: '1500' } };
 

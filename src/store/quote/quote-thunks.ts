@@ -1,3 +1,9 @@
+import { getPaperSize } from '@/lib/business/region-defaults';
+import { isSameValue } from '@/lib/is-same-value';
+import type { QuoteDocument, QuoteLayout } from '@/lib/quote/quote-document';
+import { buildQuoteFileName } from '@/lib/quote/quote-file-name';
+import { recordSentQuote } from '@/lib/quote/quote-revisions';
+
 import { trackEvent } from '../analytics/track-event';
 import { commitChanges } from '../database/database-thunks';
 import { requireEditableJob, requireJob } from '../jobs/job-guards';
@@ -5,12 +11,6 @@ import { selectPrefs } from '../prefs/prefs-selectors';
 import type { AppThunk } from '../store-types';
 
 import { selectCurrentQuote, selectQuoteHtml } from './quote-selectors';
-
-import { getPaperSize } from '@/lib/business/region-defaults';
-import { isSameValue } from '@/lib/is-same-value';
-import type { QuoteDocument, QuoteLayout } from '@/lib/quote/quote-document';
-import { buildQuoteFileName } from '@/lib/quote/quote-file-name';
-import { recordSentQuote } from '@/lib/quote/quote-revisions';
 
 /** The layout also becomes the default for the next job. */
 export function setQuoteLayout(jobId: string, quoteLayout: QuoteLayout): AppThunk<Promise<void>> {

@@ -1,11 +1,11 @@
+import type { JobReminder } from '@/lib/reminders/reminders';
+import type { ScheduledNotification } from '@/services/notifications';
+
 import { selectJobClient } from '../clients/client-selectors';
 import { setNotificationPermission } from '../session/session-slice';
 import type { AppThunk, RootState } from '../store-types';
 
 import { selectPendingReminders } from './reminder-selectors';
-
-import type { JobReminder } from '@/lib/reminders/reminders';
-import type { ScheduledNotification } from '@/services/notifications';
 
 /** iOS keeps 64 pending notifications. Later ones are scheduled as earlier ones fire. */
 const MAX_SCHEDULED_COUNT = 60;

@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { listPendingReminders, type JobReminder } from '@/lib/reminders/reminders';
+
 import { selectIsJobLocked } from '../entitlement/entitlement-selectors';
 import { selectJobsNewestFirst } from '../jobs/job-selectors';
 import { selectNow } from '../session/session-slice';
 import type { RootState } from '../store-types';
-
-import { listPendingReminders, type JobReminder } from '@/lib/reminders/reminders';
 
 /** The reminder of a locked job cannot be marked done, so it stops being due after this time. */
 const LOCKED_REMINDER_DUE_MS = 7 * 24 * 60 * 60 * 1000;

@@ -1,8 +1,8 @@
+import type { Services } from '@/services/services';
+
 import type { AppStore } from '../store-types';
 
 import { setCurrentTime } from './session-slice';
-
-import type { Services } from '@/services/services';
 
 const MINUTE_MS = 60_000;
 

@@ -1,12 +1,12 @@
+import type { Database } from '@/lib/database/database';
+import type { Services } from '@/services/services';
+
 import { selectDatabase } from '../database/database-selectors';
 import { startRecordSync } from '../database/record-sync';
 import type { AppStore } from '../store-types';
 
 import { createIndexWriter } from './index-writer';
 import { createShortcutWriter } from './shortcut-writer';
-
-import type { Database } from '@/lib/database/database';
-import type { Services } from '@/services/services';
 
 /**
  * Keeps the system's search index and shortcuts equal to the stored jobs. A failure is logged,

@@ -1,3 +1,5 @@
+import { EMPTY_DATABASE } from '@/lib/database/database';
+
 import { createTestServices } from '../../support/create-test-services';
 import { launchStore } from '../../support/create-test-store';
 
@@ -8,8 +10,6 @@ import {
   findUnexpectedKeys,
   parseDisk,
 } from './storage-invariants';
-
-import { EMPTY_DATABASE } from '@/lib/database/database';
 
 const COUNTER_KEY = 'quotewright/nextQuoteNumber';
 

@@ -1,3 +1,12 @@
+import { canChangeStatus, canRecordActuals } from '@/lib/jobs/job-status';
+import { restoreBackup } from '@/store/backup/restore-thunks';
+import { saveBusiness } from '@/store/business/business-thunks';
+import { deleteClient, updateClient } from '@/store/clients/client-thunks';
+import { autosaveEstimate, saveEstimate } from '@/store/estimate/estimate-thunks';
+import { saveActualLine } from '@/store/jobs/actuals-thunks';
+import { deleteJob } from '@/store/jobs/job-thunks';
+import { changeJobStatus } from '@/store/jobs/status-thunks';
+
 import { buildDatabase } from '../../support/build-database';
 import {
   buildBusinessProfile,
@@ -7,15 +16,6 @@ import {
   buildSavedCost,
 } from '../../support/builders';
 import { buildEstimateForm, parseEditorForm } from '../../support/estimate-builders';
-
-import { canChangeStatus, canRecordActuals } from '@/lib/jobs/job-status';
-import { restoreBackup } from '@/store/backup/restore-thunks';
-import { saveBusiness } from '@/store/business/business-thunks';
-import { deleteClient, updateClient } from '@/store/clients/client-thunks';
-import { autosaveEstimate, saveEstimate } from '@/store/estimate/estimate-thunks';
-import { saveActualLine } from '@/store/jobs/actuals-thunks';
-import { deleteJob } from '@/store/jobs/job-thunks';
-import { changeJobStatus } from '@/store/jobs/status-thunks';
 
 // An operation is a list of commands that are dispatched at once. A command has a `thunk`, and
 // `isApplied`, which tells whether a database shows its effect. A generator takes the current

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildCostLine, buildJobs } from '../../../tests/support/builders';
-import { renderApp } from '../../../tests/support/render-app';
+import { buildCostLine, buildJobs } from '../support/builders';
+import { renderApp } from '../support/render-app';
 
 function renderInsights(jobCount, configure) {
   const costLines = [buildCostLine({ phase: 'actual', unitCost: 4 })];
