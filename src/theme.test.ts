@@ -1,3 +1,5 @@
+import Color from 'color';
+
 import { TONE_COLORS } from './components/ui/tones';
 import { DARK_THEME, LIGHT_THEME } from './theme';
 
@@ -28,20 +30,11 @@ const GRAPHIC_PAIRS = [
   ),
 ];
 
-/** WCAG 2 relative luminance of a `#rrggbb` colour. */
-function getLuminance(color) {
-  const [red, green, blue] = [1, 3, 5].map((offset) => {
-    const channel = parseInt(color.slice(offset, offset + 2), 16) / 255;
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
 function findPairsBelow(minContrast, pairs, { colors }) {
-  return pairs.filter((pair) => {
-    const luminances = pair.map((name) => getLuminance(colors[name]) + 0.05);
-    return Math.max(...luminances) / Math.min(...luminances) < minContrast;
-  });
+  return pairs.filter(
+    ([foreground, background]) =>
+      Color(colors[foreground]).contrast(Color(colors[background])) < minContrast,
+  );
 }
 
 test.each([LIGHT_THEME, DARK_THEME])(

@@ -33,7 +33,7 @@ const lightColors = {
   overheadSurface: '#efe9fb',
   otherFill: '#7b8488',
   otherSurface: '#e9ebea',
-  /** The quote's page and the logo's centre, which are the same in both themes. */
+  /** White in both themes: the quote's page, the business logo's backdrop and a switch's thumb. */
   paper: '#ffffff',
 };
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { parsePaywallReason } from '@/components/paywall/paywall-reasons';
 import { PaywallScreen } from '@/components/paywall/paywall-screen';
-import { navigateBack } from '@/components/ui/stack-screen';
+import { navigateBack } from '@/components/ui/navigate-back';
 
 export { ScreenError as ErrorBoundary } from '@/components/shell/screen-error';
 

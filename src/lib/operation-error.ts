@@ -1,10 +1,12 @@
+import { FREE_JOB_LIMIT } from './entitlement/free-plan';
+
 /** The text that the user sees for each expected failure. */
 const USER_MESSAGES = {
   storageWriteFailed: 'Your phone could not save this. Free up some storage space, then try again.',
   recordTooLarge: 'This is too large to save. Shorten its text or remove some costs.',
   jobNotFound: 'This job has been deleted.',
   jobLocked: 'This job is view-only on the free plan. Go Pro or delete a newer job to change it.',
-  jobLimitReached: 'You are using all 3 free jobs. Go Pro, or delete one to free a slot.',
+  jobLimitReached: `You are using all ${FREE_JOB_LIMIT} free jobs. Go Pro, or delete one to free a slot.`,
   proRequired: 'This needs Quotewright Pro.',
   invalidStatusChange: 'This job’s status has already changed.',
   actualsUnavailable: 'Mark the job as accepted before you record actuals.',

@@ -22,8 +22,17 @@ async function pickBackup({ services }, text) {
 test('Settings shows when a backup was last made', async () => {
   await renderApp({ url });
   await press('Back up now');
+  await press('Yes, it is saved');
 
   expect(screen.getByText('Last backup today')).toBeOnTheScreen();
+});
+
+test('a backup that the user did not save is not recorded as made', async () => {
+  await renderApp({ url });
+  await press('Back up now');
+  await press('No');
+
+  expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 });
 
 test('a failed backup is not recorded as made', async () => {

@@ -147,3 +147,14 @@ test('earlier lines of a long estimate show on request', async () => {
 
   expect(screen.getByText('Line 1')).toBeOnTheScreen();
 });
+
+test('"Add another" prefills the next labour line with the rate and unit just used', async () => {
+  await renderApp({ url: '/jobs/new' });
+  await press('Add labour');
+  await press('Unit, Hours');
+  typeText('Days', '2');
+  typeText('Day rate', '300');
+  await press('Add another');
+
+  expect(getInput('Day rate')).toHaveDisplayValue('300.00');
+});

@@ -102,7 +102,7 @@ test('a request does not discard an open estimate', async () => {
   expect(getInput('Job title')).toHaveDisplayValue('Fix leaking tap');
 });
 
-test('the New job shortcut meets the free limit', async () => {
+test('the New job shortcut opens the paywall at the free limit', async () => {
   const app = await renderApp({ jobs: buildJobs(3) });
   await sendRequest(app, '/jobs/new');
 

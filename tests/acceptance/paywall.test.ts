@@ -64,7 +64,7 @@ test('a double tap on the purchase button buys once', async () => {
   expect(services.billing.purchaseCount).toBe(1);
 });
 
-test('a purchase that ends after the paywall was closed leaves the open screen alone', async () => {
+test('a purchase that ends after the paywall was closed does not navigate', async () => {
   const app = await renderApp({ url: '/settings' });
   await press(/^Subscription/);
   app.services.billing.outcome = 'slow';

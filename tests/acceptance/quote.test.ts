@@ -163,3 +163,18 @@ test('the original quote opens from the history after a change', async () => {
 
   expect(getPreviewHtml()).toContain('£1,600.00');
 });
+
+test('a failed share stores no revision and keeps the re-share prompt', async () => {
+  const app = await renderApp({
+    jobs: [buildSentJob({ hasUnsharedChanges: true })],
+    prefs,
+    url: '/jobs/job-1/quote',
+  });
+  app.services.files.shareFile = () => Promise.reject(new Error('Simulated share failure'));
+  await press('Share');
+
+  expect((await app.readDatabase()).jobs['job-1']).toMatchObject({
+    hasUnsharedChanges: true,
+    quoteRevisions: [{ quote: { revision: 1 } }],
+  });
+});

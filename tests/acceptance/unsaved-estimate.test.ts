@@ -1,6 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { buildJob } from '../support/builders';
+import { buildJob, buildJobs } from '../support/builders';
 import { addCost, enterJobDetails } from '../support/editor-actions';
 import { renderApp } from '../support/render-app';
 import { advanceTime, getInput, press, typeText } from '../support/user-actions';
@@ -37,7 +37,7 @@ test('moving to the background stores the estimate at once', async () => {
   expect(screen.getByText(/unsaved changes to “Fix leaking tap”/)).toBeOnTheScreen();
 });
 
-test('saving a continued estimate ends the offer', async () => {
+test('saving a continued estimate deletes the unsaved estimate', async () => {
   const app = await killDuringNewJob();
   await press('Continue');
   await press('Save job');
@@ -83,5 +83,17 @@ test('unsaved changes to a stored job reopen in its editor', async () => {
   await press('Continue');
 
   expect(screen.getByText('Edit Q-0001')).toBeOnTheScreen();
+  expect(getInput('Job title')).toHaveDisplayValue('New title');
+});
+
+test('an edit that a lapse of Pro interrupts resumes after a purchase', async () => {
+  const app = await renderApp({ jobs: buildJobs(4), isPro: true, url: '/jobs/job-1/edit' });
+  typeText('Job title', 'New title');
+  await advanceTime(1000);
+  app.services.billing.expireSubscription();
+  await app.returnToForeground();
+  await press('Unlock with Pro');
+  await press(/^Get Pro/);
+
   expect(getInput('Job title')).toHaveDisplayValue('New title');
 });

@@ -67,6 +67,7 @@ test('backup and restore', async ({ page }) => {
   await captureScreen(page, 'backup');
   await press(page, 'Back up now');
   const { content } = await receiveSharedFile(page);
+  await captureScreen(page, 'backup-saved-dialog');
   await openApp(page, { sampleData: 'awkwardContent', path: '/settings/backup' });
   await pickFile(page, 'Choose a backup file', {
     name: 'cut.jsonl',

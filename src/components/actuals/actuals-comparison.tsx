@@ -24,7 +24,8 @@ export function ActualsComparison({
   const { locale } = useServices();
   const formatAmount = useMoneyFormatter(currency);
   const { actualProfit, actualMarginPct, actualCost } = actuals;
-  const label = `Actual ${getProfitStyle(actualProfit).label.toLowerCase()}`;
+  const { isLoss } = getProfitStyle(actualProfit, currency);
+  const label = isLoss ? 'Actual loss' : 'Actual profit';
   const margin = `${formatPercent(actualMarginPct, locale)} margin`;
   const kinds = actuals.kinds.filter(({ estimate, isRecorded }) => estimate > 0 || isRecorded);
   const largestAmount = Math.max(...kinds.flatMap(({ estimate, actual }) => [estimate, actual]));
@@ -38,9 +39,7 @@ export function ActualsComparison({
         <Text variant="label" color="textSecondary">
           {label}
         </Text>
-        <Figure color={actualProfit < 0 ? 'errorText' : 'textPrimary'}>
-          {formatAmount(actualProfit)}
-        </Figure>
+        <Figure color={isLoss ? 'errorText' : 'textPrimary'}>{formatAmount(actualProfit)}</Figure>
         <Text color="textSecondary">
           <Text variant="button">{margin}</Text> on {formatAmount(actualCost)} of costs
         </Text>

@@ -8,6 +8,7 @@ import { getCostLineTitle } from '@/lib/jobs/cost-labels';
 import { filterByPhase, type CostLine } from '@/lib/jobs/cost-line';
 import type { Job } from '@/lib/jobs/job';
 import { canRecordActuals } from '@/lib/jobs/job-status';
+import { listUnrecordedKinds } from '@/lib/pricing/actuals';
 import { selectIsJobLocked, selectIsPro } from '@/store/entitlement/entitlement-selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { removeActualLine, saveActualLine } from '@/store/jobs/actuals-thunks';
@@ -25,7 +26,7 @@ import { EmptyState } from '../ui/empty-state';
 import { Notice } from '../ui/notice';
 import { ScreenBody } from '../ui/screen-body';
 import { Section } from '../ui/section';
-import { StackScreen } from '../ui/stack-screen';
+import { StackScreenLayout } from '../ui/stack-screen-layout';
 import { showToast } from '../ui/toast';
 
 import { ActualsComparison } from './actuals-comparison';
@@ -43,9 +44,7 @@ export function ActualsScreen({ job }: { job: Job }): ReactElement {
   const { currency } = job;
   const { actuals } = getJobOutcome(job);
   const isEditable = !isLocked && canRecordActuals(job);
-  const nextKind = actuals.kinds.find(
-    ({ estimate, isRecorded }) => estimate > 0 && !isRecorded,
-  )?.kind;
+  const unrecordedKinds = listUnrecordedKinds(actuals);
   const Summary = isPro ? ActualsComparison : ActualsTotals;
 
   const saveLine = (line: CostLine): Promise<void> => dispatch(saveActualLine(job.id, line));
@@ -57,14 +56,14 @@ export function ActualsScreen({ job }: { job: Job }): ReactElement {
   });
 
   return (
-    <StackScreen title="Actuals">
+    <StackScreenLayout title="Actuals">
       <ScreenBody
         footer={
           isEditable && (
             <Button
               icon={Plus}
               label="Record a cost"
-              onPress={() => costSheet.addLine(nextKind ?? 'labour')}
+              onPress={() => costSheet.addLine(unrecordedKinds[0]?.kind ?? 'labour')}
             />
           )
         }
@@ -91,7 +90,9 @@ export function ActualsScreen({ job }: { job: Job }): ReactElement {
             message={`You estimated ${formatAmount(actuals.estimatedCost)} of costs for this job.`}
           />
         )}
-        {isEditable && <UnrecordedKinds jobId={job.id} kinds={actuals.kinds} currency={currency} />}
+        {isEditable && (
+          <UnrecordedKinds jobId={job.id} kinds={unrecordedKinds} currency={currency} />
+        )}
         {actuals.hasActuals && (
           <Section title="Recorded" amount={formatAmount(actuals.actualCost)}>
             <CostLineList
@@ -110,6 +111,6 @@ export function ActualsScreen({ job }: { job: Job }): ReactElement {
         onSave={saveLine}
         onRemove={removeLine.run}
       />
-    </StackScreen>
+    </StackScreenLayout>
   );
 }

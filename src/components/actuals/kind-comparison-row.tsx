@@ -47,7 +47,7 @@ export function KindComparisonRow({
       <View style={styles.content}>
         <View style={styles.header}>
           <Text variant="bodyStrong">{label}</Text>
-          <Amount color={isRecorded ? getOverrunColor(variance) : 'textSecondary'}>
+          <Amount color={isRecorded ? getOverrunColor(variancePct) : 'textSecondary'}>
             {difference}
           </Amount>
         </View>

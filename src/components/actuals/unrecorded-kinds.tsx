@@ -32,8 +32,7 @@ export function UnrecordedKinds({
   const copyEstimate = useOperation('Estimate not copied', (kind: CostKind) =>
     dispatch(copyEstimateToActuals(jobId, kind)),
   );
-  const unrecordedKinds = kinds.filter(({ estimate, isRecorded }) => estimate > 0 && !isRecorded);
-  if (unrecordedKinds.length === 0) return null;
+  if (kinds.length === 0) return null;
 
   return (
     <Section title="Not recorded yet">
@@ -41,7 +40,7 @@ export function UnrecordedKinds({
         These count as nothing, so profit may look high. Tap one that went to plan.
       </Text>
       <Group>
-        {unrecordedKinds.map(({ kind, estimate }) => (
+        {kinds.map(({ kind, estimate }) => (
           <ListRow
             key={kind}
             leading={<IconTile {...COST_KIND_STYLES[kind]} />}

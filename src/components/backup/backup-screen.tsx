@@ -2,17 +2,18 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
-import { createBackup } from '@/store/backup/backup-thunks';
+import { createBackup, recordSavedBackup } from '@/store/backup/backup-thunks';
 import { useAppDispatch } from '@/store/hooks';
 
 import { useOperation } from '../common/use-operation';
 import { useProgress } from '../common/use-progress';
 import { Button } from '../ui/button';
 import { Card } from '../ui/card';
+import { useConfirmation } from '../ui/confirm-provider';
 import { Footnote } from '../ui/footnote';
 import { ProgressBar } from '../ui/progress-bar';
 import { ScreenBody } from '../ui/screen-body';
-import { StackScreen } from '../ui/stack-screen';
+import { StackScreenLayout } from '../ui/stack-screen-layout';
 import { Text } from '../ui/text';
 
 import { RestorePicker } from './restore-picker';
@@ -20,18 +21,28 @@ import { useLastBackupSummary } from './use-last-backup-summary';
 
 export function BackupScreen(): ReactElement {
   const dispatch = useAppDispatch();
+  const requestConfirmation = useConfirmation();
   const summary = useLastBackupSummary();
   const { fraction, trackProgress } = useProgress();
   const backUp = useOperation(
     'Backup not made',
-    () => trackProgress((onProgress) => dispatch(createBackup(onProgress))),
+    async () => {
+      const createdAt = await trackProgress((onProgress) => dispatch(createBackup(onProgress)));
+      const isSaved = await requestConfirmation({
+        title: 'Is the backup saved?',
+        message: 'Your phone does not tell Quotewright whether you sent or saved the file.',
+        confirmLabel: 'Yes, it is saved',
+        cancelLabel: 'No',
+      });
+      if (isSaved) await dispatch(recordSavedBackup(createdAt));
+    },
     {
       canRetry: true,
     },
   );
 
   return (
-    <StackScreen title="Back up and restore">
+    <StackScreenLayout title="Back up and restore">
       <ScreenBody>
         <Card>
           <Text role="heading" variant="headline">
@@ -59,6 +70,6 @@ export function BackupScreen(): ReactElement {
           yourself.
         </Footnote>
       </ScreenBody>
-    </StackScreen>
+    </StackScreenLayout>
   );
 }

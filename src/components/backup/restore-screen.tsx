@@ -7,7 +7,7 @@ import { ANALYTICS_NOTICE } from '@/lib/notices';
 import { EmptyState } from '../ui/empty-state';
 import { Footnote } from '../ui/footnote';
 import { ScreenBody } from '../ui/screen-body';
-import { StackScreen } from '../ui/stack-screen';
+import { StackScreenLayout } from '../ui/stack-screen-layout';
 import { useBackHandler } from '../ui/use-back-handler';
 
 import { RestorePicker } from './restore-picker';
@@ -16,7 +16,7 @@ import { RestorePicker } from './restore-picker';
 export function RestoreScreen({ onClose }: { onClose: () => void }): ReactElement {
   useBackHandler(true, onClose);
   return (
-    <StackScreen onBack={onClose}>
+    <StackScreenLayout onBack={onClose}>
       <ScreenBody>
         <EmptyState
           icon={ArchiveRestore}
@@ -26,6 +26,6 @@ export function RestoreScreen({ onClose }: { onClose: () => void }): ReactElemen
         <Footnote icon={ShieldCheck}>{ANALYTICS_NOTICE}</Footnote>
         <RestorePicker buttonVariant="primary" onRestored={onClose} />
       </ScreenBody>
-    </StackScreen>
+    </StackScreenLayout>
   );
 }

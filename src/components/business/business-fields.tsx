@@ -2,6 +2,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactElement } from 'react';
 
 import { getCurrencySymbol } from '@/lib/money/format-money';
+import { LABOUR_RATE_HINT } from '@/lib/notices';
 import { useServices } from '@/services/services-context';
 
 import { LongTextSheet } from '../common/long-text-sheet';
@@ -18,8 +19,6 @@ import { VerticalStack } from '../ui/vertical-stack';
 
 import { CurrencySheet } from './currency-sheet';
 import type { BusinessFormController } from './use-business-form';
-
-export const LABOUR_RATE_HINT = 'What an hour costs you, your own pay included.';
 
 interface FieldsProps {
   controller: BusinessFormController;
@@ -113,6 +112,7 @@ export function BusinessFields({ controller }: FieldsProps): ReactElement {
       <Columns>
         <TextField
           label="Tax label"
+          placeholder="Tax"
           autoCorrect={false}
           {...NEXT_FIELD_PROPS}
           {...getFieldProps('taxLabel')}

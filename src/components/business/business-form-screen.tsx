@@ -4,7 +4,7 @@ import type { BusinessValues } from '@/lib/business/business-form';
 import { formatCount } from '@/lib/numbers/format-number';
 import { formatQuoteRef } from '@/lib/quote/quote-ref';
 import { useServices } from '@/services/services-context';
-import { selectEditableDraftsNotIn } from '@/store/business/business-selectors';
+import { selectEditableDraftsInOtherCurrencies } from '@/store/business/business-selectors';
 import { saveBusiness } from '@/store/business/business-thunks';
 import { useAppDispatch, useAppStore } from '@/store/hooks';
 
@@ -12,8 +12,9 @@ import { useDiscardGuard } from '../common/use-discard-guard';
 import { useOperation } from '../common/use-operation';
 import { Button } from '../ui/button';
 import { useConfirmation } from '../ui/confirm-provider';
+import { navigateBack } from '../ui/navigate-back';
 import { ScreenBody, type ScreenScrollView } from '../ui/screen-body';
-import { navigateBack, StackScreen } from '../ui/stack-screen';
+import { StackScreenLayout } from '../ui/stack-screen-layout';
 import { showToast } from '../ui/toast';
 
 import type { BusinessFormController } from './use-business-form';
@@ -49,7 +50,7 @@ export function BusinessFormScreen({
 
   async function offerCurrencyToDrafts({ currency }: BusinessValues): Promise<boolean> {
     if (currency === initialValues.currency) return false;
-    const draftCount = selectEditableDraftsNotIn(store.getState(), currency).length;
+    const draftCount = selectEditableDraftsInOtherCurrencies(store.getState(), currency).length;
     if (draftCount === 0) return false;
     return requestConfirmation({
       title: `Switch ${formatCount(draftCount, 'draft')} to ${currency}?`,
@@ -71,7 +72,7 @@ export function BusinessFormScreen({
   });
 
   return (
-    <StackScreen title={title}>
+    <StackScreenLayout title={title}>
       <ScreenBody
         scrollRef={scrollRef}
         footer={
@@ -80,6 +81,6 @@ export function BusinessFormScreen({
       >
         {children}
       </ScreenBody>
-    </StackScreen>
+    </StackScreenLayout>
   );
 }

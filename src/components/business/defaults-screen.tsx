@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { LABOUR_RATE_HINT } from '@/lib/notices';
+
 import { Columns } from '../ui/columns';
 import { DECIMAL_INPUT_PROPS } from '../ui/input-box';
 import { Text } from '../ui/text';
 import { NEXT_FIELD_PROPS, TextField } from '../ui/text-field';
 
-import {
-  DefaultTermsField,
-  LABOUR_RATE_HINT,
-  LabourRateField,
-  TaxRateField,
-} from './business-fields';
+import { DefaultTermsField, LabourRateField, TaxRateField } from './business-fields';
 import { BusinessFormScreen } from './business-form-screen';
 import { useBusinessForm } from './use-business-form';
 

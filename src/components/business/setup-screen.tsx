@@ -9,7 +9,8 @@ import { useAppDispatch } from '@/store/hooks';
 
 import { useOperation } from '../common/use-operation';
 import { Button } from '../ui/button';
-import { DISCARD_CHANGES_PROMPT, useConfirmation } from '../ui/confirm-provider';
+import { useConfirmation } from '../ui/confirm-provider';
+import { DISCARD_CHANGES_PROMPT } from '../ui/discard-changes-prompt';
 import { Footnote } from '../ui/footnote';
 import { LogoMark } from '../ui/logo-mark';
 import { Screen } from '../ui/screen';

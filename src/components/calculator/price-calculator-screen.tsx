@@ -20,7 +20,7 @@ import { AmountRow } from '../ui/amount-row';
 import { Button } from '../ui/button';
 import { Group } from '../ui/group';
 import { ScreenBody } from '../ui/screen-body';
-import { StackScreen } from '../ui/stack-screen';
+import { StackScreenLayout } from '../ui/stack-screen-layout';
 
 const COST_RULE = { ...UNIT_COST_RULE, emptyResult: { value: 0 } };
 
@@ -54,7 +54,7 @@ export function PriceCalculatorScreen({ params }: { params: PriceParams }): Reac
   }
 
   return (
-    <StackScreen title="Price calculator">
+    <StackScreenLayout title="Price calculator">
       <ScreenBody
         footer={
           <Button label="Start a job from this" isDisabled={pricing === null} onPress={startJob} />
@@ -89,6 +89,6 @@ export function PriceCalculatorScreen({ params }: { params: PriceParams }): Reac
           <AmountRow label="Client total" amount={formatAmount(pricing?.clientTotal)} />
         </Group>
       </ScreenBody>
-    </StackScreen>
+    </StackScreenLayout>
   );
 }

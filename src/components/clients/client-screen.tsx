@@ -24,9 +24,10 @@ import { EmptyState } from '../ui/empty-state';
 import { Figure } from '../ui/figure';
 import { GroupedList } from '../ui/grouped-list';
 import { IconButton } from '../ui/icon-button';
+import { navigateBack } from '../ui/navigate-back';
 import { PageTitle } from '../ui/page-title';
 import { Sheet } from '../ui/sheet';
-import { navigateBack, StackScreen } from '../ui/stack-screen';
+import { StackScreenLayout } from '../ui/stack-screen-layout';
 import { Text } from '../ui/text';
 import { showToast } from '../ui/toast';
 import { useSheet } from '../ui/use-sheet';
@@ -82,7 +83,7 @@ function ClientPage({ client }: { client: Client }): ReactElement {
   );
 
   return (
-    <StackScreen
+    <StackScreenLayout
       title="Client"
       actions={<IconButton icon={Pencil} label="Edit client" onPress={sheet.openSheet} />}
     >
@@ -103,7 +104,7 @@ function ClientPage({ client }: { client: Client }): ReactElement {
       <Sheet controller={sheet} title="Edit client">
         <ClientEditor client={client} onSaved={() => sheet.closeSheet()} />
       </Sheet>
-    </StackScreen>
+    </StackScreenLayout>
   );
 }
 

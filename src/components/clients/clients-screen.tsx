@@ -14,7 +14,7 @@ import { EmptyState } from '../ui/empty-state';
 import { GroupedList } from '../ui/grouped-list';
 import { ScreenBody } from '../ui/screen-body';
 import { SearchField } from '../ui/search-field';
-import { TabScreen } from '../ui/tab-screen';
+import { TabScreenLayout } from '../ui/tab-screen-layout';
 
 import { ClientRow } from './client-row';
 
@@ -64,8 +64,8 @@ function ClientList({ queryParam }: { queryParam: LinkParam }): ReactElement {
 /** `queryParam` is a name from a link, the voice assistant or a shortcut. */
 export function ClientsScreen({ queryParam }: { queryParam: LinkParam }): ReactElement {
   return (
-    <TabScreen title="Clients">
+    <TabScreenLayout title="Clients">
       <ClientList key={String(queryParam)} queryParam={queryParam} />
-    </TabScreen>
+    </TabScreenLayout>
   );
 }

@@ -5,22 +5,22 @@ import type { ReactElement } from 'react';
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { ScreenBody } from '../ui/screen-body';
-import { StackScreen } from '../ui/stack-screen';
+import { StackScreenLayout } from '../ui/stack-screen-layout';
 
 interface NotFoundScreenProps {
   title: string;
   message: string;
 }
 
-/** The end of a stale or malformed link. */
+/** Rendered for a stale or malformed link. */
 export function NotFoundScreen({ title, message }: NotFoundScreenProps): ReactElement {
   return (
-    <StackScreen>
+    <StackScreenLayout>
       <ScreenBody>
         <EmptyState icon={FileQuestionMark} title={title} message={message}>
           <Button label="Go to jobs" onPress={() => router.dismissTo('/')} />
         </EmptyState>
       </ScreenBody>
-    </StackScreen>
+    </StackScreenLayout>
   );
 }

@@ -2,7 +2,8 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
-import { DISCARD_CHANGES_PROMPT, useConfirmation } from '../ui/confirm-provider';
+import { useConfirmation } from '../ui/confirm-provider';
+import { DISCARD_CHANGES_PROMPT } from '../ui/discard-changes-prompt';
 
 import { useOperation } from './use-operation';
 

@@ -6,13 +6,14 @@ import { COST_KIND_LABELS } from '@/lib/jobs/cost-labels';
 import { COST_KINDS, type CostKind } from '@/lib/jobs/cost-line';
 import {
   changeLineKind,
-  createBlankLineForm,
+  toggleLabourUnit,
   formatUnitCostInput,
   isTimedLabour,
   type CostLineForm,
   type CostLineFormContext,
   type CostLineValues,
 } from '@/lib/jobs/cost-line-form';
+import { LABOUR_RATE_HINT } from '@/lib/notices';
 import type { SavedCost } from '@/lib/saved-costs/saved-cost';
 
 import { MoneyField } from '../common/money-field';
@@ -56,7 +57,7 @@ function getAmountLabels(form: CostLineForm): {
     : {
         quantity: 'Hours',
         unitCost: 'Hourly rate',
-        hint: 'What an hour costs you, your own pay included.',
+        hint: LABOUR_RATE_HINT,
       };
 }
 
@@ -84,15 +85,6 @@ export function CostLineFields({
     const unitCostText = formatUnitCostInput(unitCost, context);
     setForm({ ...changeLineKind(form, kind, context), description, unit, unitCost: unitCostText });
     quantityRef.current?.focus();
-  }
-
-  /** A prefilled rate belongs to one unit, so it is cleared for the other. A typed rate stays. */
-  function toggleLabourUnit(): void {
-    const unit = form.unit === 'day' ? 'hour' : 'day';
-    const prefill = createBlankLineForm('labour', context);
-    const isRateTyped = form.unitCost !== '' && form.unitCost !== prefill.unitCost;
-    const prefilledRate = unit === prefill.unit ? prefill.unitCost : '';
-    setForm({ ...form, unit, unitCost: isRateTyped ? form.unitCost : prefilledRate });
   }
 
   return (
@@ -135,7 +127,7 @@ export function CostLineFields({
             label="Unit"
             icon={ArrowUpDown}
             value={form.unit === 'day' ? 'Days' : 'Hours'}
-            onPress={toggleLabourUnit}
+            onPress={() => setForm(toggleLabourUnit(form, context))}
           />
         ) : (
           <TextField

@@ -7,6 +7,7 @@ import type { CostLine, CostPhase } from '@/lib/jobs/cost-line';
 import {
   createBlankLineForm,
   createFormFromLine,
+  isTimedLabour,
   parseCostLineForm,
   type LabourRate,
 } from '@/lib/jobs/cost-line-form';
@@ -39,13 +40,14 @@ function CostLineEditor({
   controller,
   phase,
   currency,
-  labourRate,
+  labourRate: initialLabourRate,
   onSave,
   onRemove,
 }: CostLineSheetProps): ReactElement {
   const { locale, createId, haptics } = useServices();
   const formatAmount = useMoneyFormatter(currency);
   const { line, kind, closeSheet } = controller;
+  const [labourRate, setLabourRate] = useState(initialLabourRate);
   const context = { currency, labourRate, decimalSeparator: locale.decimalSeparator };
   const formController = useForm(
     line ? createFormFromLine(line, context) : createBlankLineForm(kind, context),
@@ -67,7 +69,9 @@ function CostLineEditor({
     haptics.playFeedback('success');
     if (!staysOpen) return closeSheet();
     setLastAddedLine(savedLine);
-    resetForm(createBlankLineForm(form.kind, context));
+    const nextLabourRate = isTimedLabour(savedLine) ? savedLine : labourRate;
+    setLabourRate(nextLabourRate);
+    resetForm(createBlankLineForm(form.kind, { ...context, labourRate: nextLabourRate }));
   });
 
   const verb = line ? 'Save' : 'Add';

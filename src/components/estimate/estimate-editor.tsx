@@ -11,8 +11,9 @@ import { sumCostsByKind } from '@/lib/pricing/cost-totals';
 import { calculateClientTotal } from '@/lib/pricing/estimate';
 import { useServices } from '@/services/services-context';
 import { selectJobClient } from '@/store/clients/client-selectors';
-
 import { discardUnsavedEstimate, saveEstimate } from '@/store/estimate/estimate-thunks';
+import { useAppDispatch, useAppStore } from '@/store/hooks';
+
 import { Tip } from '../common/tip';
 import { useDiscardGuard } from '../common/use-discard-guard';
 import { useMoneyFormatter } from '../common/use-money-formatter';
@@ -23,9 +24,10 @@ import { CostLineSheet } from '../costs/cost-line-sheet';
 import { useCostLineSheet } from '../costs/use-cost-line-sheet';
 import { useLabourRate } from '../costs/use-labour-rate';
 import { useConfirmation } from '../ui/confirm-provider';
+import { navigateBack } from '../ui/navigate-back';
 import { ScreenBody, type ScreenScrollView } from '../ui/screen-body';
 import { Section } from '../ui/section';
-import { navigateBack, StackScreen } from '../ui/stack-screen';
+import { StackScreenLayout } from '../ui/stack-screen-layout';
 
 import { EstimateFooter } from './estimate-footer';
 import { JobFields } from './job-fields';
@@ -35,8 +37,6 @@ import { PriceBar } from './price-bar';
 import { PriceSummary } from './price-summary';
 import { useAutosave } from './use-autosave';
 import { useEstimateForm } from './use-estimate-form';
-
-import { useAppDispatch, useAppStore } from '@/store/hooks';
 
 interface EstimateEditorProps {
   /** Omit for a new job. */
@@ -103,7 +103,7 @@ export function EstimateEditor({
   useAutosave(form, { hasChanges, isPaused: isSaving });
 
   return (
-    <StackScreen isModal title={job ? `Edit ${job.quoteRef}` : 'New job'}>
+    <StackScreenLayout isModal title={job ? `Edit ${job.quoteRef}` : 'New job'}>
       <ScreenBody
         scrollRef={scrollRef}
         footer={
@@ -166,6 +166,6 @@ export function EstimateEditor({
         onSave={saveLine}
         onRemove={removeLine}
       />
-    </StackScreen>
+    </StackScreenLayout>
   );
 }

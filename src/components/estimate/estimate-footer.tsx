@@ -50,7 +50,7 @@ export function EstimateFooter({
 }: EstimateFooterProps): ReactElement {
   const { locale } = useServices();
   const formatAmount = useMoneyFormatter(currency);
-  const { label, color } = getProfitStyle(estimate?.profit);
+  const { label, color } = getProfitStyle(estimate?.profit, currency);
   const marginPct = estimate?.marginPct ?? null;
   return (
     <View style={styles.footer}>

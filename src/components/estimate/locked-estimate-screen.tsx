@@ -14,7 +14,7 @@ import { Group } from '../ui/group';
 import { PageTitle } from '../ui/page-title';
 import { ScreenBody } from '../ui/screen-body';
 import { Section } from '../ui/section';
-import { StackScreen } from '../ui/stack-screen';
+import { StackScreenLayout } from '../ui/stack-screen-layout';
 import { Text } from '../ui/text';
 
 import { ProfitRow } from './profit-row';
@@ -26,7 +26,7 @@ export function LockedEstimateScreen({ job }: { job: Job }): ReactElement {
   const estimate = calculateEstimate({ ...job, customPrice: job.chosenPrice });
 
   return (
-    <StackScreen isModal title={`Estimate ${job.quoteRef}`}>
+    <StackScreenLayout isModal title={`Estimate ${job.quoteRef}`}>
       <ScreenBody>
         <LockedJobNotice />
         <PageTitle>{job.title}</PageTitle>
@@ -50,6 +50,6 @@ export function LockedEstimateScreen({ job }: { job: Job }): ReactElement {
           </Group>
         </Section>
       </ScreenBody>
-    </StackScreen>
+    </StackScreenLayout>
   );
 }

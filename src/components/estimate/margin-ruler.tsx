@@ -13,7 +13,7 @@ const SCALE_HEIGHT = 40;
 /** Room for half of the first and last labels. */
 const SCALE_PADDING = 12;
 const SCALE_WIDTH = MAX_MARGIN_PCT * TICK_SPACING + 2 * SCALE_PADDING;
-const SETTLE_MS = 90;
+const SNAP_DURATION_MS = 90;
 const TICKS = Array.from({ length: MAX_MARGIN_PCT + 1 }, (_, pct) => pct);
 const MAJOR_TICKS = TICKS.filter((pct) => pct % 5 === 0);
 
@@ -73,7 +73,7 @@ export function MarginRuler({ marginPct, onChange }: MarginRulerProps): ReactEle
 
   const scaleOffset = -getTickOffset(marginPct);
   const scaleStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(scaleOffset, { duration: SETTLE_MS }) }],
+    transform: [{ translateX: withTiming(scaleOffset, { duration: SNAP_DURATION_MS }) }],
   }));
 
   return (

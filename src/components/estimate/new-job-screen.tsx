@@ -8,7 +8,7 @@ import { useServices } from '@/services/services-context';
 import { selectBusiness } from '@/store/business/business-selectors';
 import { selectClient, selectJobClient } from '@/store/clients/client-selectors';
 import { selectCanCreateJob } from '@/store/entitlement/entitlement-selectors';
-import { selectUnsavedForm } from '@/store/estimate/estimate-selectors';
+import { selectResumedForm } from '@/store/estimate/estimate-selectors';
 import { useAppSelector, useAppStore } from '@/store/hooks';
 import { selectJob } from '@/store/jobs/job-selectors';
 import type { RootState } from '@/store/store-types';
@@ -42,7 +42,7 @@ function createInitialForms(
       : null;
   }
   if (unsavedId) {
-    const unsavedForm = selectUnsavedForm(state, String(unsavedId));
+    const unsavedForm = selectResumedForm(state, String(unsavedId), services.locale);
     return unsavedForm
       ? { baselineForm: createBlankForm(business, {}, services), unsavedForm }
       : null;

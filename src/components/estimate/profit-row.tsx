@@ -17,10 +17,16 @@ interface ProfitRowProps {
 export function ProfitRow({ estimate, currency }: ProfitRowProps): ReactElement {
   const { locale } = useServices();
   const formatAmount = useMoneyFormatter(currency);
-  const { label, color } = getProfitStyle(estimate?.profit);
+  const { label, color } = getProfitStyle(estimate?.profit, currency);
+  // At the suggested price, the margin card already shows the same markup.
+  const hasOwnMarkup =
+    estimate !== null &&
+    estimate.markupPct !== null &&
+    estimate.chosenPrice !== estimate.suggestedPrice;
   return (
     <AmountRow
       label={`${label}, ${formatPercent(estimate?.marginPct ?? null, locale)} margin`}
+      detail={hasOwnMarkup ? `${formatPercent(estimate.markupPct, locale)} markup` : undefined}
       amount={formatAmount(estimate?.profit)}
       color={color}
     />

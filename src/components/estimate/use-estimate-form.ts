@@ -10,8 +10,8 @@ import { parsePriceForm, type PriceFormResult } from '@/lib/estimate/price-form'
 import { isSameValue } from '@/lib/is-same-value';
 import { getCostLineTitle } from '@/lib/jobs/cost-labels';
 import { upsertCostLine, type CostLine } from '@/lib/jobs/cost-line';
+import { requireCostLineLimit } from '@/lib/jobs/cost-line-limit';
 import { useServices } from '@/services/services-context';
-import { requireCostLineLimit } from '@/store/jobs/job-guards';
 
 import { showToast } from '../ui/toast';
 

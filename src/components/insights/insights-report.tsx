@@ -54,14 +54,13 @@ export function InsightsReport({
     );
   }
 
-  const label = `Actual ${getProfitStyle(actualProfit).label.toLowerCase()}`;
+  const { isLoss } = getProfitStyle(actualProfit, currency);
+  const label = isLoss ? 'Actual loss' : 'Actual profit';
   const jobs = formatCount(insights.jobsWithActualsCount, 'completed job');
   return (
     <>
       <View accessible aria-label={`${label} on ${jobs}, ${formatAmount(actualProfit)}`}>
-        <Figure color={actualProfit < 0 ? 'errorText' : 'textPrimary'}>
-          {formatAmount(actualProfit)}
-        </Figure>
+        <Figure color={isLoss ? 'errorText' : 'textPrimary'}>{formatAmount(actualProfit)}</Figure>
         <Text color="textSecondary">
           {label} on <Text variant="button">{jobs}</Text>
         </Text>

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import type { InsightsPeriod } from '@/lib/insights/insights';
+import { useServices } from '@/services/services-context';
 import { selectIsPro } from '@/store/entitlement/entitlement-selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectInsights } from '@/store/insights/insights-selectors';
@@ -12,7 +13,7 @@ import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { ProgressBar } from '../ui/progress-bar';
 import { ScreenBody } from '../ui/screen-body';
-import { TabScreen } from '../ui/tab-screen';
+import { TabScreenLayout } from '../ui/tab-screen-layout';
 
 import { ChartIllustration } from './chart-illustration';
 import { InsightsReport } from './insights-report';
@@ -21,13 +22,18 @@ import { PeriodPicker } from './period-picker';
 /** Returns a fraction from 0 to 1. With few jobs it is 1 at once, so that no progress bar flashes. */
 function usePreparedFraction(isPro: boolean): number {
   const dispatch = useAppDispatch();
+  const { logger } = useServices();
   const hasManyJobs = useAppSelector((state) => selectJobCount(state) > OUTCOME_BATCH_SIZE);
   const [fraction, setFraction] = useState(0);
   const needsPreparation = isPro && hasManyJobs;
 
   useEffect(() => {
-    if (needsPreparation) void dispatch(prepareInsights(setFraction));
-  }, [needsPreparation, dispatch]);
+    if (!needsPreparation) return;
+    dispatch(prepareInsights(setFraction)).catch((error: unknown) => {
+      logger.logError('prepareInsights', error);
+      setFraction(1);
+    });
+  }, [needsPreparation, dispatch, logger]);
   return needsPreparation ? fraction : 1;
 }
 
@@ -39,7 +45,7 @@ export function InsightsScreen(): ReactElement {
   const insights = useAppSelector((state) => (isPreparing ? null : selectInsights(state, period)));
 
   return (
-    <TabScreen
+    <TabScreenLayout
       title="Insights"
       headerAccessory={isPro && <PeriodPicker period={period} onChange={setPeriod} />}
     >
@@ -56,6 +62,6 @@ export function InsightsScreen(): ReactElement {
           </EmptyState>
         )}
       </ScreenBody>
-    </TabScreen>
+    </TabScreenLayout>
   );
 }

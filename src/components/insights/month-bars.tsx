@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 
-import { calculateChartScale } from '@/lib/insights/chart-scale';
+import { calculateAxisRange } from '@/lib/insights/axis-range';
 import type { MonthTotals } from '@/lib/insights/insights';
 import { formatCompactMoney } from '@/lib/money/format-money';
 import { useServices } from '@/services/services-context';
@@ -30,7 +30,7 @@ export function MonthBars({
 }: MonthBarsProps): ReactElement {
   const { colors } = useTheme();
   const { locale } = useServices();
-  const { min, max, ticks } = calculateChartScale(
+  const { min, max, ticks } = calculateAxisRange(
     months.flatMap(({ revenue, actualProfit }) => [revenue, actualProfit]),
   );
   const columnWidth = (width - AXIS_WIDTH) / months.length;

@@ -47,7 +47,7 @@ export function MonthlyChart({
   const visibleMonths = months.slice(pageStart, pageEnd);
 
   function describeProfit({ actualProfit }: MonthTotals): string {
-    return `${formatAmount(Math.abs(actualProfit))} ${getProfitStyle(actualProfit).label.toLowerCase()}`;
+    return `${formatAmount(Math.abs(actualProfit))} ${getProfitStyle(actualProfit, currency).label.toLowerCase()}`;
   }
 
   function selectIndex(index: number): void {
@@ -81,15 +81,12 @@ export function MonthlyChart({
         </View>
         <Text variant="secondary" color="textSecondary">
           {formatAmount(selected.revenue)} revenue,{' '}
-          <Text variant="label" color={getProfitStyle(selected.actualProfit).color}>
+          <Text variant="label" color={getProfitStyle(selected.actualProfit, currency).color}>
             {describeProfit(selected)}
           </Text>
         </Text>
       </View>
-      <View
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-        style={styles.chart}
-      >
+      <View onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)} style={styles.chart}>
         <MonthBars
           months={visibleMonths}
           selectedMonth={selected.month}

@@ -20,8 +20,9 @@ import { Button } from '../ui/button';
 import { Columns } from '../ui/columns';
 import { useConfirmation } from '../ui/confirm-provider';
 import { IconButton } from '../ui/icon-button';
+import { navigateBack } from '../ui/navigate-back';
 import { ScreenBody } from '../ui/screen-body';
-import { navigateBack, StackScreen } from '../ui/stack-screen';
+import { StackScreenLayout } from '../ui/stack-screen-layout';
 import { TileButton } from '../ui/tile-button';
 import { showToast } from '../ui/toast';
 
@@ -56,7 +57,7 @@ export function JobDetailScreen({ job }: { job: Job }): ReactElement {
   });
 
   return (
-    <StackScreen
+    <StackScreenLayout
       title={job.quoteRef}
       actions={
         <>
@@ -106,6 +107,6 @@ export function JobDetailScreen({ job }: { job: Job }): ReactElement {
           />
         )}
       </ScreenBody>
-    </StackScreen>
+    </StackScreenLayout>
   );
 }

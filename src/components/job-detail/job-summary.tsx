@@ -24,7 +24,7 @@ export function JobSummary({ job }: { job: Job }): ReactElement {
   const { hasActuals, actualProfit } = getJobOutcome(job).actuals;
   const showsActualProfit = isPro && hasActuals && job.status === 'completed';
   const profit = showsActualProfit ? actualProfit : estimate.profit;
-  const { label, color } = getProfitStyle(profit);
+  const { label, color } = getProfitStyle(profit, job.currency);
 
   return (
     <View>

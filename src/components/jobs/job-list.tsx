@@ -23,7 +23,7 @@ type JobFilter = JobStage | 'all';
 
 interface JobListProps {
   initialQuery?: string;
-  /** Above the search field. It gives way during a search, so results show above the keyboard. */
+  /** Above the search field. It is hidden during a search, so results show above the keyboard. */
   header?: ReactNode;
 }
 

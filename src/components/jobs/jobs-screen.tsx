@@ -12,7 +12,7 @@ import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
 import { IconButton } from '../ui/icon-button';
 import { ScreenBody } from '../ui/screen-body';
-import { TabScreen } from '../ui/tab-screen';
+import { TabScreenLayout } from '../ui/tab-screen-layout';
 
 import { BackupPrompt } from './backup-prompt';
 import { JobList } from './job-list';
@@ -28,7 +28,7 @@ export function JobsScreen(): ReactElement {
   const isPro = useAppSelector(selectIsPro);
 
   return (
-    <TabScreen
+    <TabScreenLayout
       title="Jobs"
       headerAccessory={
         <View style={styles.accessories}>
@@ -66,7 +66,7 @@ export function JobsScreen(): ReactElement {
           }
         />
       )}
-    </TabScreen>
+    </TabScreenLayout>
   );
 }
 

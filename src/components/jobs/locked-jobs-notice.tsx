@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 
+import { FREE_JOB_LIMIT } from '@/lib/entitlement/free-plan';
 import { selectHasProEnded, selectLockedJobCount } from '@/store/entitlement/entitlement-selectors';
 import { useAppSelector } from '@/store/hooks';
 
@@ -17,7 +18,7 @@ export function LockedJobsNotice(): ReactElement | null {
 
   const cause = hasProEnded
     ? 'Pro has ended. Nothing was deleted:'
-    : 'The free plan edits 3 jobs, so';
+    : `The free plan edits ${FREE_JOB_LIMIT} jobs, so`;
   const lockedJobs = lockedCount === 1 ? 'oldest job is' : `${lockedCount} oldest jobs are`;
   return (
     <>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { parseQueryParam, type LinkParam } from '@/lib/links/link-params';
 
 import { LinkErrorNotice } from '../common/link-error-notice';
-import { StackScreen } from '../ui/stack-screen';
+import { StackScreenLayout } from '../ui/stack-screen-layout';
 
 import { JobList } from './job-list';
 
@@ -12,12 +12,12 @@ export function SearchScreen({ queryParam }: { queryParam: LinkParam }): ReactEl
   const result = parseQueryParam(queryParam);
   const query = 'value' in result ? result.value : '';
   return (
-    <StackScreen title="Search">
+    <StackScreenLayout title="Search">
       <JobList
         key={query}
         initialQuery={query}
         header={'error' in result && <LinkErrorNotice reasons={[result.error]} />}
       />
-    </StackScreen>
+    </StackScreenLayout>
   );
 }

@@ -10,7 +10,8 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectJob } from '@/store/jobs/job-selectors';
 
 import { useOperation } from '../common/use-operation';
-import { DISCARD_CHANGES_PROMPT, useConfirmation } from '../ui/confirm-provider';
+import { useConfirmation } from '../ui/confirm-provider';
+import { DISCARD_CHANGES_PROMPT } from '../ui/discard-changes-prompt';
 import { Notice } from '../ui/notice';
 
 function UnsavedEstimateNotice({ form: { jobId, title } }: { form: EstimateForm }): ReactElement {

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 
+import { FREE_JOB_LIMIT } from '@/lib/entitlement/free-plan';
 import type { LinkParam } from '@/lib/links/link-params';
 
 /** What the paywall says, by what the user was trying to do. */
 export const PAYWALL_MESSAGES = {
   general: 'Price as many jobs as you like, and learn from every one.',
-  jobLimit: 'You’re using all 3 free jobs. Go Pro, or delete one to free a slot.',
-  lockedJob: 'The free plan edits your 3 newest jobs. Pro unlocks them all.',
+  jobLimit: `You’re using all ${FREE_JOB_LIMIT} free jobs. Go Pro, or delete one to free a slot.`,
+  lockedJob: `The free plan edits your ${FREE_JOB_LIMIT} newest jobs. Pro unlocks them all.`,
   actuals: 'Pro compares each cost with your estimate.',
   insights: 'Pro shows your real profit, month by month.',
   reminders: 'Pro reminds you to follow up a quote.',

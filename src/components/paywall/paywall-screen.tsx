@@ -13,8 +13,9 @@ import { Group } from '../ui/group';
 import { IconTile } from '../ui/icon-tile';
 import { ListRow } from '../ui/list-row';
 import { LogoMark } from '../ui/logo-mark';
+import { navigateBack } from '../ui/navigate-back';
 import { ScreenBody } from '../ui/screen-body';
-import { navigateBack, StackScreen } from '../ui/stack-screen';
+import { StackScreenLayout } from '../ui/stack-screen-layout';
 import { Text } from '../ui/text';
 import { VerticalStack } from '../ui/vertical-stack';
 
@@ -41,7 +42,7 @@ export function PaywallScreen({ reason, onActivated }: PaywallScreenProps): Reac
   const subscriptionSummary = useSubscriptionSummary();
 
   return (
-    <StackScreen isModal>
+    <StackScreenLayout isModal>
       <ScreenBody
         footer={
           isPro ? (
@@ -77,6 +78,6 @@ export function PaywallScreen({ reason, onActivated }: PaywallScreenProps): Reac
           If Pro ends, nothing is deleted.
         </Text>
       </ScreenBody>
-    </StackScreen>
+    </StackScreenLayout>
   );
 }

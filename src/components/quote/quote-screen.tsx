@@ -27,7 +27,7 @@ import { Footnote } from '../ui/footnote';
 import { IconButton } from '../ui/icon-button';
 import { Notice } from '../ui/notice';
 import { ScreenBody } from '../ui/screen-body';
-import { StackScreen } from '../ui/stack-screen';
+import { StackScreenLayout } from '../ui/stack-screen-layout';
 
 import { QuotePage } from './quote-page';
 import { useQuoteDelivery } from './use-quote-delivery';
@@ -59,7 +59,7 @@ function QuotePreview({ job, quote, isFromHistory }: QuotePreviewProps): ReactEl
   });
 
   return (
-    <StackScreen
+    <StackScreenLayout
       title={`Quote ${job.quoteRef}`}
       actions={
         <>
@@ -81,6 +81,7 @@ function QuotePreview({ job, quote, isFromHistory }: QuotePreviewProps): ReactEl
               <Button
                 variant="secondary"
                 label="Mark as sent"
+                isDisabled={share.isPending}
                 onPress={() => changeStatus.run('sent')}
               />
             )}
@@ -115,7 +116,7 @@ function QuotePreview({ job, quote, isFromHistory }: QuotePreviewProps): ReactEl
         <QuotePage quote={quote} />
         <Footnote icon={EyeOff}>Your costs and margin never appear on it.</Footnote>
       </ScreenBody>
-    </StackScreen>
+    </StackScreenLayout>
   );
 }
 

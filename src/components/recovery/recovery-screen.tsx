@@ -57,7 +57,7 @@ export function RecoveryScreen({ failure, onRestore }: RecoveryScreenProps): Rea
   const backUp = useOperation('Backup not made', (database: Database) =>
     trackProgress((onProgress) => dispatch(shareBackup(database, onProgress))),
   );
-  const setAside = useOperation('Could not continue', async (onContinue?: () => void) => {
+  const quarantineRecords = useOperation('Could not continue', async (onContinue?: () => void) => {
     const isConfirmed = await requestConfirmation({
       title: 'Set the damaged records aside?',
       message:
@@ -75,11 +75,11 @@ export function RecoveryScreen({ failure, onRestore }: RecoveryScreenProps): Rea
         <EmptyState icon={ShieldAlert} {...describeFailure(failure)}>
           {failure.status === 'corrupt' ? (
             <>
-              <Button label="Continue with the rest" onPress={() => setAside.run()} />
+              <Button label="Continue with the rest" onPress={() => quarantineRecords.run()} />
               <Button
                 variant="secondary"
                 label="Restore a backup"
-                onPress={() => setAside.run(onRestore)}
+                onPress={() => quarantineRecords.run(onRestore)}
               />
             </>
           ) : (

@@ -2,10 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { toCalendarDate } from '@/lib/dates/calendar-date';
 import { formatDateTime, formatTime, formatWeekdayDate } from '@/lib/dates/format-date';
-import { combineFields } from '@/lib/forms/form-result';
-import { DESCRIPTION_RULE, parseTextField } from '@/lib/forms/text-fields';
 import type { Reminder } from '@/lib/jobs/job';
-import { getMorningAfter } from '@/lib/reminders/reminders';
+import { parseReminderForm } from '@/lib/reminders/reminder-form';
+import { getDefaultReminderTime } from '@/lib/reminders/reminders';
 import { useServices } from '@/services/services-context';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { setReminder } from '@/store/reminders/reminder-thunks';
@@ -41,18 +40,15 @@ export function ReminderForm({ jobId, reminder, onSaved }: ReminderFormProps): R
   const futureTime = reminder && reminder.fireAt > now ? reminder.fireAt : undefined;
   const [isCustom, setIsCustom] = useState(futureTime !== undefined);
 
-  const { form, getFieldProps, validate } = useForm(
+  const { form, getFieldProps, hasChanges, validate } = useForm(
     {
-      fireAt: futureTime ?? getMorningAfter(new Date(now), 1).toISOString(),
+      fireAt: futureTime ?? getDefaultReminderTime(new Date(now), 1).toISOString(),
       message: reminder?.message ?? '',
     },
-    ({ fireAt, message }) =>
-      combineFields({
-        fireAt: fireAt > now ? { value: fireAt } : { error: 'Choose a time in the future' },
-        message: parseTextField(message, DESCRIPTION_RULE),
-      }),
+    (reminderForm) => parseReminderForm(reminderForm, now),
   );
-  useSheetDiscardGuard(form.message !== (reminder?.message ?? ''));
+  // A preset is one tap to choose again, so only a picked time or a message is guarded.
+  useSheetDiscardGuard(hasChanges && (isCustom || form.message !== ''));
 
   const save = useOperation('Reminder not saved', async () => {
     const values = validate();
@@ -67,7 +63,7 @@ export function ReminderForm({ jobId, reminder, onSaved }: ReminderFormProps): R
   const pickerProps = { value: fireDate, onChange: (date: Date) => setFireAt(date.toISOString()) };
   const presetOptions = PRESETS.map(({ label, dayCount }) => ({
     label,
-    value: getMorningAfter(new Date(now), dayCount).toISOString(),
+    value: getDefaultReminderTime(new Date(now), dayCount).toISOString(),
   }));
 
   return (

@@ -26,13 +26,14 @@ function ReminderEditor({ controller, job }: ReminderSheetProps): ReactElement {
   // The reminder as it was on opening, so that the sheet keeps its height while it closes.
   const [reminder] = useState(getPendingReminder(job));
 
-  const update = useOperation(
-    'Reminder not updated',
-    async (createThunk: typeof deleteReminder) => {
-      await dispatch(createThunk(job.id));
-      controller.closeSheet();
-    },
-  );
+  const complete = useOperation('Reminder not updated', async () => {
+    await dispatch(completeReminder(job.id));
+    controller.closeSheet();
+  });
+  const remove = useOperation('Reminder not deleted', async () => {
+    await dispatch(deleteReminder(job.id));
+    controller.closeSheet();
+  });
 
   return (
     <>
@@ -45,12 +46,8 @@ function ReminderEditor({ controller, job }: ReminderSheetProps): ReactElement {
       )}
       {reminder && (
         <Columns gap={10}>
-          <Button
-            variant="secondary"
-            label="Mark as done"
-            onPress={() => update.run(completeReminder)}
-          />
-          <Button variant="destructive" label="Delete" onPress={() => update.run(deleteReminder)} />
+          <Button variant="secondary" label="Mark as done" onPress={complete.run} />
+          <Button variant="destructive" label="Delete" onPress={remove.run} />
         </Columns>
       )}
     </>

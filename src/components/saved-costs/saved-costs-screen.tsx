@@ -19,7 +19,7 @@ import { ListRow } from '../ui/list-row';
 import { ScreenBody } from '../ui/screen-body';
 import { SearchField } from '../ui/search-field';
 import { Sheet } from '../ui/sheet';
-import { StackScreen } from '../ui/stack-screen';
+import { StackScreenLayout } from '../ui/stack-screen-layout';
 import { useSheet } from '../ui/use-sheet';
 
 import { SavedCostEditor } from './saved-cost-editor';
@@ -50,7 +50,7 @@ export function SavedCostsScreen(): ReactElement {
   }
 
   return (
-    <StackScreen title="Saved costs">
+    <StackScreenLayout title="Saved costs">
       {savedCosts.length === 0 ? (
         <ScreenBody>
           <EmptyState
@@ -80,6 +80,6 @@ export function SavedCostsScreen(): ReactElement {
           <SavedCostEditor savedCost={selectedCost} onDone={() => sheet.closeSheet()} />
         )}
       </Sheet>
-    </StackScreen>
+    </StackScreenLayout>
   );
 }

@@ -20,8 +20,8 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectPrefs } from '@/store/prefs/prefs-selectors';
 import { updatePrefs } from '@/store/prefs/prefs-thunks';
 import { selectSavedCosts } from '@/store/saved-costs/saved-cost-selectors';
-
 import { useTheme } from '@/theme';
+
 import { useLastBackupSummary } from '../backup/use-last-backup-summary';
 import { useOperation } from '../common/use-operation';
 import { openPaywall } from '../paywall/paywall-reasons';
@@ -33,7 +33,7 @@ import { Group } from '../ui/group';
 import { LinkRow } from '../ui/link-row';
 import { ScreenBody } from '../ui/screen-body';
 import { SwitchRow } from '../ui/switch-row';
-import { TabScreen } from '../ui/tab-screen';
+import { TabScreenLayout } from '../ui/tab-screen-layout';
 import { Text } from '../ui/text';
 
 import { useCsvExport } from './use-csv-export';
@@ -133,7 +133,7 @@ function DataGroup(): ReactElement {
 export function SettingsScreen(): ReactElement {
   const { application } = useServices();
   return (
-    <TabScreen title="Settings">
+    <TabScreenLayout title="Settings">
       <ScreenBody>
         <BusinessGroup />
         <SubscriptionGroup />
@@ -143,6 +143,6 @@ export function SettingsScreen(): ReactElement {
           {`Quotewright ${application.version}`}
         </Text>
       </ScreenBody>
-    </TabScreen>
+    </TabScreenLayout>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { ConfirmProvider } from '../ui/confirm-provider';
 import { OverlayBackground } from '../ui/overlay-background';
-import { ToastHost } from '../ui/toast';
+import { ToastContainer } from '../ui/toast-container';
 
 import { LaunchGate } from './launch-gate';
 import { RootStack } from './root-stack';
@@ -26,7 +26,7 @@ export function RootLayout(): ReactElement | null {
           </OverlayBackground>
         </BottomSheetModalProvider>
       </ConfirmProvider>
-      <ToastHost />
+      <ToastContainer />
     </>
   );
 }

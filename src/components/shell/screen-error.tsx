@@ -6,9 +6,9 @@ import { useServices } from '@/services/services-context';
 
 import { Button } from '../ui/button';
 import { EmptyState } from '../ui/empty-state';
+import { navigateBack } from '../ui/navigate-back';
 import { Screen } from '../ui/screen';
 import { ScreenBody } from '../ui/screen-body';
-import { navigateBack } from '../ui/stack-screen';
 
 /** Replaces the one screen that threw while rendering. */
 export function ScreenError({ error, retry }: ErrorBoundaryProps): ReactElement {

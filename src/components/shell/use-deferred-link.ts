@@ -15,7 +15,7 @@ export function useDeferredLink(areRoutesMounted: boolean): void {
       return;
     }
     const subscription = Linking.addEventListener('url', ({ url }) => {
-      deferredPathRef.current = convertAppUrlToPath(url);
+      deferredPathRef.current = convertAppUrlToPath(url) ?? deferredPathRef.current;
     });
     return () => subscription.remove();
   }, [areRoutesMounted]);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/theme';
 
@@ -9,14 +9,23 @@ import { Text } from './text';
 
 interface AmountRowProps {
   label: string;
+  /** A second line beneath the label. */
+  detail?: string;
   amount: string;
   color?: ColorName;
 }
 
-export function AmountRow({ label, amount, color }: AmountRowProps): ReactElement {
+export function AmountRow({ label, detail, amount, color }: AmountRowProps): ReactElement {
   return (
-    <Row label={`${label}, ${amount}`} style={styles.row}>
-      <Text color="textSecondary">{label}</Text>
+    <Row label={[label, detail, amount].filter(Boolean).join(', ')} style={styles.row}>
+      <View style={styles.labels}>
+        <Text color="textSecondary">{label}</Text>
+        {detail && (
+          <Text variant="secondary" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </View>
       <Amount color={color}>{amount}</Amount>
     </Row>
   );
@@ -24,4 +33,5 @@ export function AmountRow({ label, amount, color }: AmountRowProps): ReactElemen
 
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap', alignContent: 'center' },
+  labels: { maxWidth: '100%' },
 });

@@ -54,14 +54,6 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
   );
 }
 
-export const DISCARD_CHANGES_PROMPT: ConfirmOptions = {
-  title: 'Discard your changes?',
-  message: 'What you entered here has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  isDestructive: true,
-};
-
 const styles = StyleSheet.create({
   content: { flex: 1 },
 });

@@ -8,6 +8,7 @@ import { Text } from './text';
 /** The widest average character of a formatted amount, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.6;
 const LETTER_SPACING_RATIO = -0.025;
+const MIN_SCALE = 0.3;
 const MAX_FONT_SCALE = 1.3;
 
 interface FigureProps {
@@ -22,14 +23,10 @@ export function Figure({ children, variant = 'display', color }: FigureProps): R
   const [availableWidth, setAvailableWidth] = useState(windowWidth - 2 * SPACING.screen);
   const { fontSize, lineHeight } = TEXT_STYLES[variant];
   const fittingScale = availableWidth / (children.length * CHARACTER_WIDTH_RATIO * fontSize);
-  const scale = Math.min(fontScale, MAX_FONT_SCALE, fittingScale);
+  const scale = Math.max(MIN_SCALE, Math.min(fontScale, MAX_FONT_SCALE, fittingScale));
 
   return (
-    <View
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setAvailableWidth(layout.width)
-      }
-    >
+    <View onLayout={({ nativeEvent: { layout } }) => setAvailableWidth(layout.width)}>
       <Text
         variant={variant}
         color={color}

@@ -19,11 +19,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, TRANSITION_MS } from '@/theme';
 
-import { DISCARD_CHANGES_PROMPT, useConfirmation } from './confirm-provider';
+import { useConfirmation } from './confirm-provider';
+import { DISCARD_CHANGES_PROMPT } from './discard-changes-prompt';
 import { IconButton } from './icon-button';
 import { useHiddenBackground } from './overlay-background';
-import { SheetBackdrop, SheetBackground, SheetHandle } from './sheet-chrome';
 import { SheetContext } from './sheet-context';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './sheet-parts';
 import { Text } from './text';
 import { useBackHandler } from './use-back-handler';
 import type { SheetController } from './use-sheet';
@@ -53,8 +54,10 @@ export function Sheet({ controller, title, children, hasList = false }: SheetPro
   const sheetState = useMemo(() => ({ hasOpened, setHasChanges }), [hasOpened]);
 
   const requestClose = useCallback(async () => {
+    // Closing again would replace the callback of the choice that is closing the sheet.
+    if (!isOpen) return;
     if (!hasChanges || (await requestConfirmation(DISCARD_CHANGES_PROMPT))) closeSheet();
-  }, [hasChanges, requestConfirmation, closeSheet]);
+  }, [isOpen, hasChanges, requestConfirmation, closeSheet]);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,

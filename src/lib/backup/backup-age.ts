@@ -1,7 +1,7 @@
 import type { Timestamp } from '../field-schemas';
 import type { Job } from '../jobs/job';
 
-const MAX_UNSAVED_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+const BACKUP_OVERDUE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
 /** True when a job was created or changed after `lastBackupAt` and over 30 days ago. */
 export function isBackupOverdue(
@@ -10,7 +10,7 @@ export function isBackupOverdue(
   now: Timestamp,
 ): boolean {
   const periodStart = lastBackupAt ?? '';
-  const periodEnd = new Date(Date.parse(now) - MAX_UNSAVED_AGE_MS).toISOString();
+  const periodEnd = new Date(Date.parse(now) - BACKUP_OVERDUE_AGE_MS).toISOString();
   return jobs.some(
     ({ createdAt, updatedAt }) =>
       (createdAt > periodStart && createdAt < periodEnd) ||

@@ -14,6 +14,7 @@ import {
   LONG_TEXT_RULE,
   parseTextField,
 } from '../forms/text-fields';
+import { MAX_NAME_LENGTH } from '../limits';
 import type { DecimalSeparator, DeviceLocale } from '../locale/device-locale';
 import { getMinorUnitDigits } from '../money/currencies';
 import { formatDecimalInput } from '../numbers/format-number';
@@ -96,7 +97,7 @@ export function parseBusinessForm(
     contactLines: parseContactLines(form.contactLines),
     logoDataUri: { value: form.logoDataUri },
     currency: { value: form.currency },
-    taxLabel: parseTextField(form.taxLabel, createNameRule('Enter a label, such as VAT')),
+    taxLabel: parseTextField(form.taxLabel.trim() || 'Tax', { maxLength: MAX_NAME_LENGTH }),
     defaultTaxRate: parseNumberField(form.defaultTaxRate, TAX_RATE_RULE, separator),
     defaultLabourRate: parseNumberField(form.defaultLabourRate, LABOUR_RATE_RULE, separator),
     defaultMarginPct: parseNumberField(form.defaultMarginPct, MARGIN_RULE, separator),

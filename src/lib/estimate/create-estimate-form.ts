@@ -26,6 +26,12 @@ export function toClientEntry({ id, name, contact }: Client): ClientEntry {
   return { id, name, contact };
 }
 
+export function getPriceEntry(job: Job, locale: DeviceLocale): EstimateForm['priceEntry'] {
+  return job.isPriceFixed
+    ? { source: 'price', text: formatPriceInput(job.chosenPrice, job.currency, locale) }
+    : { source: 'suggested' };
+}
+
 export function createBlankForm(
   business: BusinessProfile,
   { client, cost, marginPct, taxRatePct }: EstimatePrefill,
@@ -75,9 +81,7 @@ export function createFormFromJob(job: Job, client: Client, locale: DeviceLocale
     terms: job.terms,
     costLines: filterByPhase(job.costLines, 'estimate'),
     marginText: formatDecimalInput(job.targetMarginPct, separator),
-    priceEntry: job.isPriceFixed
-      ? { source: 'price', text: formatPriceInput(job.chosenPrice, job.currency, locale) }
-      : { source: 'suggested' },
+    priceEntry: getPriceEntry(job, locale),
     taxRateText: formatDecimalInput(job.taxRatePct, separator),
     depositText: job.depositPct === null ? '' : formatDecimalInput(job.depositPct, separator),
   };

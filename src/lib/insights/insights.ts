@@ -7,7 +7,7 @@ import {
 import type { CalendarDate } from '../field-schemas';
 import type { Job } from '../jobs/job';
 import { calculatePercentage, sumAmounts } from '../money/decimal';
-import type { Actuals } from '../pricing/actuals';
+import { listUnrecordedKinds, type Actuals } from '../pricing/actuals';
 
 import { getJobOutcome } from './job-outcome';
 import { calculateKindOverruns, type KindOverrun } from './kind-overruns';
@@ -30,16 +30,13 @@ interface JobOverrun {
 }
 
 export interface Insights {
-  completedJobCount: number;
   jobsWithActualsCount: number;
   revenue: number;
   /** Covers only the jobs with actuals. */
   actualProfit: number;
   averageOverrunPct: number | null;
-  /** Covers every currency, since it adds no amounts. Null when `decidedCount` is 0. */
+  /** Covers every currency, since it adds no amounts. Null when no quote was decided. */
   winRatePct: number | null;
-  wonCount: number;
-  decidedCount: number;
   /** Contiguous and ascending, ending with the current month. */
   months: MonthTotals[];
   kinds: KindOverrun[];
@@ -87,7 +84,7 @@ function listCompletedJobs(
 function calculateWinRate(
   jobs: readonly Job[],
   firstMonth: CalendarMonth | null,
-): Pick<Insights, 'winRatePct' | 'wonCount' | 'decidedCount'> {
+): Pick<Insights, 'winRatePct'> {
   let wonCount = 0;
   let decidedCount = 0;
   for (const job of jobs) {
@@ -96,7 +93,7 @@ function calculateWinRate(
     decidedCount += 1;
     if (decision.isWon) wonCount += 1;
   }
-  return { winRatePct: calculatePercentage(wonCount, decidedCount), wonCount, decidedCount };
+  return { winRatePct: calculatePercentage(wonCount, decidedCount) };
 }
 
 function calculateMonthTotals(
@@ -153,7 +150,7 @@ function summarizeOverruns(
 }
 
 function hasUnrecordedKind({ actuals }: CompletedJob): boolean {
-  return actuals.kinds.some(({ estimate, isRecorded }) => estimate > 0 && !isRecorded);
+  return listUnrecordedKinds(actuals).length > 0;
 }
 
 export function calculateInsights(
@@ -167,7 +164,6 @@ export function calculateInsights(
   const jobsWithActuals = completedJobs.filter(({ actuals }) => actuals.hasActuals);
   const months = calculateMonthTotals(completedJobs, firstMonth, currentMonth);
   return {
-    completedJobCount: completedJobs.length,
     jobsWithActualsCount: jobsWithActuals.length,
     revenue: sumAmounts(months.map(({ revenue }) => revenue)),
     actualProfit: sumAmounts(months.map(({ actualProfit }) => actualProfit)),

@@ -82,6 +82,15 @@ export function changeLineKind(
   };
 }
 
+/** A prefilled rate belongs to one unit, so it is cleared for the other. A typed rate stays. */
+export function toggleLabourUnit(form: CostLineForm, context: CostLineFormContext): CostLineForm {
+  const unit = form.unit === 'day' ? 'hour' : 'day';
+  const prefill = createBlankLineForm('labour', context);
+  const isRateTyped = form.unitCost !== '' && form.unitCost !== prefill.unitCost;
+  const prefilledRate = unit === prefill.unit ? prefill.unitCost : '';
+  return { ...form, unit, unitCost: isRateTyped ? form.unitCost : prefilledRate };
+}
+
 export function parseCostLineForm(
   form: CostLineForm,
   separator: DecimalSeparator,

@@ -6,7 +6,6 @@ export const COST_KINDS = ['labour', 'material', 'overhead', 'other'] as const;
 export type CostKind = (typeof COST_KINDS)[number];
 
 export const LABOUR_UNITS = ['hour', 'day'] as const;
-type LabourUnit = (typeof LABOUR_UNITS)[number];
 
 export const costLineSchema = z.object({
   id: idSchema,
@@ -15,7 +14,7 @@ export const costLineSchema = z.object({
   /** May be empty; the line is then labelled by its kind. */
   description: descriptionSchema,
   quantity: amountSchema,
-  /** A `LabourUnit` on a labour line; otherwise free text, which may be empty. */
+  /** One of `LABOUR_UNITS` on a labour line; otherwise free text, which may be empty. */
   unit: unitSchema,
   unitCost: amountSchema,
   /** An allowance for overruns. Like an overhead, it never appears on the quote. */

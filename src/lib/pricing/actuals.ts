@@ -71,3 +71,8 @@ export function calculateActuals({
     kinds,
   };
 }
+
+/** Returns the kinds that were estimated but have no actual line. */
+export function listUnrecordedKinds({ kinds }: Actuals): KindComparison[] {
+  return kinds.filter(({ estimate, isRecorded }) => estimate > 0 && !isRecorded);
+}

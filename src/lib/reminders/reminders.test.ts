@@ -1,5 +1,5 @@
 /** @jest-environment ./tests/support/time-zone-environment.js */
-import { getMorningAfter } from './reminders';
+import { getDefaultReminderTime } from './reminders';
 
 test.each([
   ['Europe/Berlin', '2027-03-27T23:30:00+01:00', '2027-03-28T09:00:00+02:00'],
@@ -10,6 +10,6 @@ test.each([
   (timeZone, now, expected) => {
     globalThis.setTimeZone(timeZone);
 
-    expect(getMorningAfter(new Date(now), 1)).toEqual(new Date(expected));
+    expect(getDefaultReminderTime(new Date(now), 1)).toEqual(new Date(expected));
   },
 );

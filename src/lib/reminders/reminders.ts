@@ -28,6 +28,6 @@ export function listPendingReminders(jobs: readonly Job[]): JobReminder[] {
 }
 
 /** Returns 09:00 local time, `dayCount` days after `now`. */
-export function getMorningAfter(now: Date, dayCount: number): Date {
+export function getDefaultReminderTime(now: Date, dayCount: number): Date {
   return set(addDays(now, dayCount), DEFAULT_REMINDER_TIME);
 }

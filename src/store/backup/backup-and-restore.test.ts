@@ -15,7 +15,7 @@ import { createTestStore, launchStore } from '../../../tests/support/create-test
 import { buildPickedFile } from '../../../tests/support/device-fakes';
 import { deleteClient } from '../clients/client-thunks';
 
-import { createBackup, shareBackup } from './backup-thunks';
+import { createBackup, recordSavedBackup, shareBackup } from './backup-thunks';
 import { pickBackup, restoreBackup } from './restore-thunks';
 
 const NOW = new Date('2027-01-10T09:00:00.000Z');
@@ -131,7 +131,7 @@ test('a restore spans several batches and ignores the free limit', async () => {
   expect(Object.keys(jobs)).toHaveLength(600);
 });
 
-test('a client that is deleted during a restore comes back with its job', async () => {
+test('a client that is deleted during a restore is restored with its job', async () => {
   const app = await createTestStore({ clients: [buildClient()] });
   await restoreDatabase(app, buildDatabase({ jobs: buildJobs(1) }), {
     onProgress: () => void Promise.allSettled([app.store.dispatch(deleteClient('client-1'))]),
@@ -233,7 +233,7 @@ test('a backup one byte over the size limit, which could not be restored, is ref
 
 test('a backup records its date', async () => {
   const { store, getDatabase } = await createTestStore();
-  await store.dispatch(createBackup(ignoreProgress));
+  await store.dispatch(recordSavedBackup(await store.dispatch(createBackup(ignoreProgress))));
   expect(getDatabase().prefs.lastBackupAt).toBe(NOW.toISOString());
 });
 

@@ -7,6 +7,7 @@ import {
 } from '@/lib/backup/backup-format';
 import { countUtf8Bytes } from '@/lib/count-utf8-bytes';
 import type { Database } from '@/lib/database/database';
+import type { Timestamp } from '@/lib/field-schemas';
 import { MAX_BACKUP_BYTES } from '@/lib/limits';
 import { OperationError } from '@/lib/operation-error';
 
@@ -48,11 +49,18 @@ export function shareBackup(
   };
 }
 
-/** Covers every job, locked or not. */
-export function createBackup(onProgress: ProgressListener): AppThunk<Promise<void>> {
+/** Covers every job, locked or not. Resolves to the time of the backup's content. */
+export function createBackup(onProgress: ProgressListener): AppThunk<Promise<Timestamp>> {
   return async (dispatch, getState, { clock }) => {
-    const lastBackupAt = clock.getCurrentTime().toISOString();
+    const createdAt = clock.getCurrentTime().toISOString();
     await dispatch(shareBackup(selectDatabase(getState()), onProgress));
+    return createdAt;
+  };
+}
+
+/** Separate from `createBackup`, because the share sheet does not report a cancellation. */
+export function recordSavedBackup(lastBackupAt: Timestamp): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
     await dispatch(commitChanges((state) => ({ prefs: { ...selectPrefs(state), lastBackupAt } })));
     dispatch(trackEvent('backupCreated', { jobsCount: selectJobCount(getState()) }));
   };

@@ -31,7 +31,7 @@ export function selectBusinessValues(state: RootState, locale: DeviceLocale): Bu
   return { ...(business ?? getInitialBusinessValues(locale)), logoDataUri, nextQuoteNumber };
 }
 
-export function selectEditableDraftsNotIn(state: RootState, currency: string): Job[] {
+export function selectEditableDraftsInOtherCurrencies(state: RootState, currency: string): Job[] {
   return selectJobsNewestFirst(state).filter(
     (job) =>
       job.status === 'draft' && job.currency !== currency && !selectIsJobLocked(state, job.id),

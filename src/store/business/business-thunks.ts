@@ -10,7 +10,7 @@ import { selectDatabase } from '../database/database-selectors';
 import { commitChanges } from '../database/database-thunks';
 import type { AppThunk } from '../store-types';
 
-import { selectEditableDraftsNotIn } from './business-selectors';
+import { selectEditableDraftsInOtherCurrencies } from './business-selectors';
 
 /** Keeps the amounts and rounds the price to the minor unit of `currency`. */
 function relabelCurrency(job: Job, currency: string, now: Timestamp): Job {
@@ -46,7 +46,9 @@ export function saveBusiness(
           : null;
         const logoId = logo?.id ?? null;
         const { currency } = profileFields;
-        const drafts = appliesCurrencyToDrafts ? selectEditableDraftsNotIn(state, currency) : [];
+        const drafts = appliesCurrencyToDrafts
+          ? selectEditableDraftsInOtherCurrencies(state, currency)
+          : [];
         return {
           // A job saved while the form was open has moved the counter past the form's value.
           nextQuoteNumber: Math.max(nextQuoteNumber, database.nextQuoteNumber),

@@ -19,7 +19,7 @@ export function commitChanges(
     );
 }
 
-/** Sets the corrupt values aside and continues with the readable records. */
+/** Quarantines the corrupt values and continues with the readable records. */
 export function continueWithReadableRecords(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { engine }) => {
     try {

@@ -23,7 +23,7 @@ export function refreshEntitlement(): AppThunk<Promise<void>> {
       await dispatch(
         commitChanges((state) => {
           const entitlement = selectEntitlement(state);
-          // A purchase or a later check that landed in the meantime is newer than `status`.
+          // A purchase or a later check committed after `startedAt` is newer than `status`.
           const isSuperseded =
             entitlement !== initialEntitlement && (entitlement.lastCheckedAt ?? '') >= startedAt;
           if (isSuperseded) return {};

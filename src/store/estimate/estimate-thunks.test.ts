@@ -64,7 +64,7 @@ test('an edit takes no quote number', async () => {
   expect(getDatabase().nextQuoteNumber).toBe(2);
 });
 
-test('two new jobs saved at once both land, each with its own reference', async () => {
+test('two new jobs saved at once are both stored, each with its own reference', async () => {
   const { store, services } = await createTestStore();
 
   await Promise.all([
@@ -76,7 +76,7 @@ test('two new jobs saved at once both land, each with its own reference', async 
   expect([jobs.first.quoteRef, jobs.second.quoteRef]).toEqual(['Q-0001', 'Q-0002']);
 });
 
-test('two changes to one job at once both land', async () => {
+test('two changes to one job at once are both stored', async () => {
   const { store, services } = await createTestStore({ jobs: [buildJob()] });
 
   await Promise.all([

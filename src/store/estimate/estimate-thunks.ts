@@ -4,17 +4,18 @@ import { applyEstimate, createJob, isSentQuoteChanged } from '@/lib/estimate/app
 import type { EstimateForm } from '@/lib/estimate/estimate-form';
 import type { EstimateValues } from '@/lib/estimate/estimate-values';
 import type { Timestamp } from '@/lib/field-schemas';
+import { requireCostLineLimit } from '@/lib/jobs/cost-line-limit';
 import type { Job } from '@/lib/jobs/job';
 import { OperationError } from '@/lib/operation-error';
 import { formatQuoteRef } from '@/lib/quote/quote-ref';
-import { rememberCosts } from '@/lib/saved-costs/remember-costs';
+import { buildSavedCostUpserts } from '@/lib/saved-costs/saved-cost-upserts';
 
 import { trackEvent } from '../analytics/track-event';
 import { selectJobClient } from '../clients/client-selectors';
 import { selectDatabase } from '../database/database-selectors';
 import { commitChanges } from '../database/database-thunks';
 import { selectCanCreateJob } from '../entitlement/entitlement-selectors';
-import { requireCostLineLimit, requireEditableJob } from '../jobs/job-guards';
+import { requireEditableJob } from '../jobs/job-guards';
 import { selectJob, selectJobCount } from '../jobs/job-selectors';
 import type { AppThunk, RootState } from '../store-types';
 
@@ -61,7 +62,7 @@ function buildEstimateChanges(
     upserts: {
       clients: [client],
       jobs: [job],
-      savedCosts: rememberCosts(job, previousJob, savedCosts, createId),
+      savedCosts: buildSavedCostUpserts(job, previousJob, savedCosts, createId),
     },
     deletedIds: { unsavedEstimates: [job.id] },
   };

@@ -1,11 +1,12 @@
 import { filterByPhase, upsertCostLine, type CostKind, type CostLine } from '@/lib/jobs/cost-line';
+import { requireCostLineLimit } from '@/lib/jobs/cost-line-limit';
 import { canRecordActuals } from '@/lib/jobs/job-status';
 import { OperationError } from '@/lib/operation-error';
 
 import { trackEvent } from '../analytics/track-event';
 import type { AppThunk } from '../store-types';
 
-import { requireCostLineLimit, requireJob } from './job-guards';
+import { requireJob } from './job-guards';
 import { updateJob } from './job-thunks';
 
 function updateActuals(

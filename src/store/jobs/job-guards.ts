@@ -1,6 +1,4 @@
-import type { CostLine } from '@/lib/jobs/cost-line';
 import type { Job } from '@/lib/jobs/job';
-import { MAX_COST_LINE_COUNT } from '@/lib/limits';
 import { OperationError } from '@/lib/operation-error';
 
 import { selectIsJobLocked } from '../entitlement/entitlement-selectors';
@@ -18,13 +16,4 @@ export function requireEditableJob(state: RootState, jobId: string): Job {
   const job = requireJob(state, jobId);
   if (selectIsJobLocked(state, jobId)) throw new OperationError('jobLocked', `jobId ${jobId}`);
   return job;
-}
-
-export function requireCostLineLimit(costLines: CostLine[]): void {
-  if (costLines.length > MAX_COST_LINE_COUNT) {
-    throw new OperationError(
-      'tooManyCostLines',
-      `${costLines.length} exceeds ${MAX_COST_LINE_COUNT}`,
-    );
-  }
 }

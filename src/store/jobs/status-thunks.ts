@@ -34,7 +34,7 @@ export function setJobDeclined(jobId: string, isDeclined: boolean): AppThunk<Pro
     if (job.status !== 'sent') {
       throw new OperationError(
         'invalidStatusChange',
-        `a job in status ${job.status} has no decline`,
+        `status ${job.status} must be sent to set declinedAt`,
       );
     }
     return { declinedAt: isDeclined ? now : null };

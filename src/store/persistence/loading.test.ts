@@ -63,6 +63,10 @@ test.each([
   ['truncated JSON', TRUNCATED_VALUE],
   ['no schema version', '{"record":{}}'],
   ['a null record', '{"schemaVersion":1,"record":null}'],
+  [
+    'an unknown status',
+    JSON.stringify({ schemaVersion: 1, record: buildJobs(1, { status: 'lost' })[0] }),
+  ],
   ['missing fields', '{"schemaVersion":1,"record":{"id":"job-1"}}'],
   [
     'a field of the wrong type',

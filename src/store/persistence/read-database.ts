@@ -1,6 +1,7 @@
 import { splitIntoBatches } from '@/lib/batches';
 import type { Database } from '@/lib/database/database';
 import { createDatabaseBuilder } from '@/lib/database/database-builder';
+import type { Logger } from '@/services/logger';
 import type { KeyValueStorage, StorageEntry } from '@/services/storage';
 
 import { decodeRecord } from './record-codec';
@@ -17,7 +18,7 @@ interface ReadResult {
 }
 
 /** Never writes. Rejects when the storage does. */
-export async function readDatabase(storage: KeyValueStorage): Promise<ReadResult> {
+export async function readDatabase(storage: KeyValueStorage, logger: Logger): Promise<ReadResult> {
   const builder = createDatabaseBuilder();
   const corruptEntries: StorageEntry[] = [];
   let hasNewerVersion = false;
@@ -28,9 +29,14 @@ export async function readDatabase(storage: KeyValueStorage): Promise<ReadResult
       // On iOS, a removal that was interrupted leaves its key without a value.
       if (value === null) continue;
       const decoded = decodeRecord(parseStorageKey(key), value);
-      if (decoded.status === 'valid') builder.addRecord(decoded.table, decoded.record);
-      else if (decoded.status === 'corrupt') corruptEntries.push([key, value]);
-      else hasNewerVersion = true;
+      if (decoded.status === 'valid') {
+        builder.addRecord(decoded.table, decoded.record);
+      } else if (decoded.status === 'corrupt') {
+        logger.logError(`decodeRecord ${key}`, decoded.cause);
+        corruptEntries.push([key, value]);
+      } else {
+        hasNewerVersion = true;
+      }
     }
   }
   return { database: builder.getDatabase(), corruptEntries, hasNewerVersion };

@@ -1,4 +1,4 @@
-import { ZodArray, ZodNumber, type ZodObject, ZodString, type ZodTypeAny } from 'zod/v3';
+import { ZodArray, ZodEnum, ZodNumber, type ZodObject, ZodString, type ZodTypeAny } from 'zod/v3';
 
 import { countUtf8Bytes } from '@/lib/count-utf8-bytes';
 import type { TableName } from '@/lib/database/database';
@@ -18,7 +18,7 @@ const MIN_VALUE_LENGTH = 1_025;
 
 type DecodedRecord =
   | { status: 'valid'; table: TableName; record: unknown }
-  | { status: 'corrupt' }
+  | { status: 'corrupt'; cause: unknown }
   | { status: 'newerVersion' };
 
 /** Throws when `record` violates the schema of `table` or could not be read back. */
@@ -39,19 +39,22 @@ export function encodeRecord(
   return value.padEnd(MIN_VALUE_LENGTH);
 }
 
+/** `address` is null for a key that this schema version does not know. */
 export function decodeRecord(address: RecordAddress | null, value: string): DecodedRecord {
   try {
     const envelope: { schemaVersion: number; record: unknown } = JSON.parse(value);
     const { schemaVersion } = envelope;
-    if (!Number.isInteger(schemaVersion) || schemaVersion < 1) return { status: 'corrupt' };
+    if (!Number.isInteger(schemaVersion) || schemaVersion < 1) {
+      return { status: 'corrupt', cause: `schemaVersion ${schemaVersion} is invalid` };
+    }
     if (schemaVersion > SCHEMA_VERSION) return { status: 'newerVersion' };
-    if (address === null) return { status: 'corrupt' };
+    if (address === null) return { status: 'corrupt', cause: 'key names no table' };
     const record = migrateRecord(address.table, envelope.record, schemaVersion);
     return isWellFormed(address, record)
       ? { status: 'valid', table: address.table, record }
-      : { status: 'corrupt' };
-  } catch {
-    return { status: 'corrupt' };
+      : { status: 'corrupt', cause: `record violates the ${address.table} schema` };
+  } catch (cause) {
+    return { status: 'corrupt', cause };
   }
 }
 
@@ -77,6 +80,10 @@ function createTypeCheck(schema: ZodTypeAny): FieldCheck['isValid'] {
   if (schema instanceof ZodArray) return Array.isArray;
   if (schema instanceof ZodString) return (value) => typeof value === 'string';
   if (schema instanceof ZodNumber) return (value) => typeof value === 'number';
+  if (schema instanceof ZodEnum) {
+    const options: unknown[] = schema.options;
+    return (value) => options.includes(value);
+  }
   return (value) => value !== undefined;
 }
 

@@ -31,7 +31,7 @@ export function createStorageEngine({ storage, logger, createId }: Services): St
 
   async function loadDatabase(): Promise<LoadResult> {
     try {
-      const result = await readDatabase(storage);
+      const result = await readDatabase(storage, logger);
       const database = repairDatabase(result.database);
       if (result.hasNewerVersion) return { status: 'newerVersion', readableDatabase: database };
       corruptEntries = result.corruptEntries;

@@ -1,5 +1,6 @@
 import { getPaperSize } from '@/lib/business/region-defaults';
 import { isSameValue } from '@/lib/is-same-value';
+import type { Job } from '@/lib/jobs/job';
 import type { QuoteDocument, QuoteLayout } from '@/lib/quote/quote-document';
 import { buildQuoteFileName } from '@/lib/quote/quote-file-name';
 import { recordSentQuote } from '@/lib/quote/quote-revisions';
@@ -35,20 +36,49 @@ function recordNewRevision(jobId: string, quote: QuoteDocument): AppThunk<Promis
   });
 }
 
+function restoreRevisions({
+  id,
+  quoteRevisions,
+  hasUnsharedChanges,
+}: Job): AppThunk<Promise<void>> {
+  return commitChanges((state, now) => {
+    const job = requireJob(state, id);
+    if (job.quoteRevisions === quoteRevisions) return {};
+    return { upserts: { jobs: [{ ...job, quoteRevisions, hasUnsharedChanges, updatedAt: now }] } };
+  });
+}
+
+/** Records a new revision, then runs `deliver`. The revision is withdrawn if `deliver` fails. */
+function deliverQuote(
+  jobId: string,
+  quote: QuoteDocument,
+  deliver: () => Promise<void>,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const previousJob = requireJob(getState(), jobId);
+    await dispatch(recordNewRevision(jobId, quote));
+    try {
+      await deliver();
+    } catch (error) {
+      await dispatch(restoreRevisions(previousJob));
+      throw error;
+    }
+  };
+}
+
 /** Never changes the status, because the share sheet does not report a cancellation. */
 export function shareQuote(jobId: string, quote: QuoteDocument): AppThunk<Promise<void>> {
   return async (dispatch, getState, { printer, files, locale }) => {
     const html = selectQuoteHtml(getState(), quote, locale);
     const uri = await printer.createPdf(html, getPaperSize(locale), buildQuoteFileName(quote));
-    await dispatch(recordNewRevision(jobId, quote));
+    await dispatch(deliverQuote(jobId, quote, () => files.shareFile(uri, 'pdf')));
     dispatch(trackEvent('quoteShared', {}));
-    await files.shareFile(uri, 'pdf');
   };
 }
 
 export function printQuote(jobId: string, quote: QuoteDocument): AppThunk<Promise<void>> {
   return async (dispatch, getState, { printer, locale }) => {
-    await dispatch(recordNewRevision(jobId, quote));
-    await printer.printHtml(selectQuoteHtml(getState(), quote, locale), getPaperSize(locale));
+    const html = selectQuoteHtml(getState(), quote, locale);
+    await dispatch(deliverQuote(jobId, quote, () => printer.printHtml(html, getPaperSize(locale))));
   };
 }

@@ -1,14 +1,14 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './icon-button';
+import { navigateBack } from './navigate-back';
 import { Screen } from './screen';
 import { Text } from './text';
 
-interface StackScreenProps {
+interface StackScreenLayoutProps {
   title?: string;
   /** Shows Close instead of Back, for a task that can be abandoned. */
   isModal?: boolean;
@@ -18,18 +18,13 @@ interface StackScreenProps {
   children: ReactNode;
 }
 
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
-export function StackScreen({
+export function StackScreenLayout({
   title,
   isModal = false,
   actions,
   onBack = navigateBack,
   children,
-}: StackScreenProps): ReactElement {
+}: StackScreenLayoutProps): ReactElement {
   return (
     <Screen>
       <View style={styles.header}>

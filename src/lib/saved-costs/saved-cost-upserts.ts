@@ -24,7 +24,7 @@ function indexLines(job: Job | undefined): Map<string, CostLine> {
  * Returns the saved costs to write for `job`. Lines unchanged since `previousJob` are skipped, so
  * saving an old job neither reverts a newer cost nor brings back a deleted one.
  */
-export function rememberCosts(
+export function buildSavedCostUpserts(
   job: Job,
   previousJob: Job | undefined,
   savedCosts: Collection<SavedCost>,

@@ -1,7 +1,7 @@
 const TARGET_INTERVAL_COUNT = 4;
 const ROUND_MULTIPLIERS = [1, 2, 5, 10];
 
-interface ChartScale {
+interface AxisRange {
   min: number;
   max: number;
   /** Round amounts between `min` and `max`, ascending. They include 0. */
@@ -9,7 +9,7 @@ interface ChartScale {
 }
 
 /** Returns an axis that covers 0 and each of `amounts`. */
-export function calculateChartScale(amounts: number[]): ChartScale {
+export function calculateAxisRange(amounts: number[]): AxisRange {
   const min = Math.min(0, ...amounts);
   const max = Math.max(min + TARGET_INTERVAL_COUNT, 0, ...amounts);
   const roughInterval = (max - min) / TARGET_INTERVAL_COUNT;

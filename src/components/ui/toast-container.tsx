@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -10,48 +10,15 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { RADII, SPACING, useTheme } from '@/theme';
 
 import { Icon } from './icon';
-import type { LabelledAction } from './notice';
 import { Text } from './text';
+import type { ToastOptions } from './toast';
 import { Touchable } from './touchable';
 
 const TOAST_ICONS = { success: CircleCheck, info: Info, error: CircleAlert };
-const SHORT_DURATION_MS = 3_000;
-const LONG_DURATION_MS = 7_000;
 /** Clears a screen's header. */
 const TOP_OFFSET = 56;
 /** Clears the tab bar or a screen's footer. */
 const BOTTOM_OFFSET = 92;
-
-interface ToastOptions {
-  type: keyof typeof TOAST_ICONS;
-  title: string;
-  message?: string;
-  action?: LabelledAction;
-}
-
-let latestToast: ToastOptions | null = null;
-
-export function showToast(options: ToastOptions): void {
-  const { title, message, action } = options;
-  AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
-  latestToast = options;
-  Toast.show({
-    type: 'card',
-    props: options,
-    // An explanation must not cover the button to press again; an action must be within reach.
-    position: message && !action ? 'top' : 'bottom',
-    visibilityTime: message || action ? LONG_DURATION_MS : SHORT_DURATION_MS,
-  });
-}
-
-/** Undo and Retry belong to the screen that offered them. */
-export function hideActionToast(): void {
-  if (latestToast?.action) Toast.hide();
-}
-
-export function hideToastWithTitle(title: string): void {
-  if (latestToast?.title === title) Toast.hide();
-}
 
 function ToastCard({ type, title, message, action }: ToastOptions): ReactElement {
   const { colors } = useTheme();
@@ -91,10 +58,11 @@ const TOAST_CONFIG: ToastConfig = {
       <ToastCard {...props} />
     </View>
   ),
+  // Until the first toast, the library renders its own empty card of this type.
   success: () => null,
 };
 
-export function ToastHost(): ReactElement {
+export function ToastContainer(): ReactElement {
   const insets = useSafeAreaInsets();
   // The toast library avoids the keyboard on iOS only.
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));

@@ -6,14 +6,18 @@ import { SPACING } from '@/theme';
 import { Screen } from './screen';
 import { Text } from './text';
 
-interface TabScreenProps {
+interface TabScreenLayoutProps {
   title: string;
   headerAccessory?: ReactNode;
   /** A `ScreenBody` or a list. */
   children: ReactNode;
 }
 
-export function TabScreen({ title, headerAccessory, children }: TabScreenProps): ReactElement {
+export function TabScreenLayout({
+  title,
+  headerAccessory,
+  children,
+}: TabScreenLayoutProps): ReactElement {
   return (
     <Screen>
       <View style={styles.header}>
