@@ -13,6 +13,7 @@ import { simulateFontScale } from './font-scale';
 import './preview.css';
 
 const MIN_DESKTOP_WIDTH = 820;
+const FONT_SCALES = { normal: 1, large: 1.5, largest: 2 };
 
 export async function startBrowser(): Promise<ReactNode> {
   const isFramed = window.parent !== window;
@@ -26,7 +27,7 @@ export async function startBrowser(): Promise<ReactNode> {
   const { files, printer, sharedFiles } = createBrowserDocuments();
   const platform = await createBrowserServices({ files, printer });
   const { services, controller } = await startScenario(platform);
-  simulateFontScale(Number(controller.getScenario().fontScale));
+  simulateFontScale(FONT_SCALES[controller.getScenario().textSize]);
   window.preview = { controller, sharedFiles };
 
   return (

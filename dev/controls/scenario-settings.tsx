@@ -26,7 +26,7 @@ const LABELS = {
     refuse: 'Refuse',
     unavailable: 'Unavailable',
   },
-  fontScale: { '1': 'Normal', '1.5': 'Large', '2': 'Largest' },
+  textSize: { normal: 'Normal', large: 'Large', largest: 'Largest' },
   notificationPermission: { undetermined: 'Not asked', granted: 'Granted', denied: 'Denied' },
   notificationPromptResponse: { granted: 'Allow', denied: 'Deny' },
   notificationFault: { none: 'Works', schedulingFails: 'Fails' },
@@ -100,9 +100,9 @@ export function ScenarioSettings({ controller }: { controller: ScenarioControlle
         <>
           <OptionSection
             title="Text size"
-            labels={LABELS.fontScale}
-            value={scenario.fontScale}
-            onSelect={(fontScale) => restartWith({ fontScale })}
+            labels={LABELS.textSize}
+            value={scenario.textSize}
+            onSelect={(textSize) => restartWith({ textSize })}
           />
           <OptionSection
             title="Notification permission"

@@ -79,6 +79,7 @@ function buildDraft(
     taxRatePct: business.defaultTaxRate,
     depositPct: null,
     quoteLayout: 'byCategory',
+    sharedDraftQuote: null,
     quoteRevisions: [],
     hasUnsharedChanges: false,
     costLines: [...buildCostLines(sample, 'estimate'), ...buildCostLines(sample, 'actual')],

@@ -24,7 +24,7 @@ export interface Scenario {
   storageFault: StorageFault;
   fileFault: FileFault;
   /** Simulates the phone's text size in the browser, from the next launch. */
-  fontScale: '1' | '1.5' | '2';
+  textSize: 'normal' | 'large' | 'largest';
   /** Added to the system time. */
   clockOffsetMs: number;
   /** Replaces all stored data at the next launch, and then reverts to null. */
@@ -39,7 +39,7 @@ export const DEFAULT_SCENARIO: Scenario = {
   notificationFault: 'none',
   storageFault: 'none',
   fileFault: 'none',
-  fontScale: '1',
+  textSize: 'normal',
   clockOffsetMs: 0,
   sampleData: null,
 };

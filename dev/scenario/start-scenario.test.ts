@@ -48,7 +48,9 @@ test('loads sample data only once, so that later edits survive a restart', async
 test('corrupts exactly one job', async () => {
   const { services } = await restartWith({ sampleData: 'fiveJobs', storageFault: 'corruptRecord' });
 
-  expect((await readDatabase(services.storage)).corruptEntries).toHaveLength(1);
+  expect(
+    (await readDatabase(services.storage, { logError: jest.fn() })).corruptEntries,
+  ).toHaveLength(1);
 });
 
 test('stores a job that the app reads as a newer version', async () => {
@@ -57,7 +59,9 @@ test('stores a job that the app reads as a newer version', async () => {
     storageFault: 'newerVersionRecord',
   });
 
-  expect((await readDatabase(services.storage)).hasNewerVersion).toBe(true);
+  expect((await readDatabase(services.storage, { logError: jest.fn() })).hasNewerVersion).toBe(
+    true,
+  );
 });
 
 test('rejects a write as soon as the fault is selected', async () => {

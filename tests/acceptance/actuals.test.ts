@@ -68,3 +68,25 @@ test('a link to the actuals of a draft explains why none can be recorded', async
   expect(screen.getByText(/once this job is marked as accepted/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Record a cost' })).toBeNull();
 });
+
+test('with several labour rates, actual labour starts at that of the costliest line', async () => {
+  const costLines = [
+    buildCostLine({ kind: 'labour', quantity: 10, unitCost: 15 }),
+    buildCostLine({ kind: 'labour', quantity: 64, unitCost: 35 }),
+  ];
+  await renderApp({ jobs: [buildSentJob({ status: 'accepted', costLines })], url });
+  await press('Record a cost');
+
+  expect(getInput('Hourly rate')).toHaveDisplayValue('35.00');
+});
+
+test('copying an estimate does not record its allowance as spent', async () => {
+  const costLines = [
+    buildCostLine({ unitCost: 300 }),
+    buildCostLine({ unitCost: 30, isContingency: true }),
+  ];
+  await renderApp({ jobs: [buildSentJob({ status: 'accepted', costLines })], url });
+  await press(/^Materials, .*Use estimate/);
+
+  expect(screen.getByLabelText('Actual cost, £300.00')).toBeOnTheScreen();
+});

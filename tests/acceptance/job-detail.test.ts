@@ -128,7 +128,6 @@ test('renewing an expired quote gives it new dates', async () => {
   await renderApp({ jobs: [buildSentJob()], url, now: new Date(2027, 2, 1, 9) });
   await press('Renew the quote');
   await press('Move back to draft');
-  await press('Quote');
 
   expect(getPreviewHtml()).toContain('1 March 2027');
 });

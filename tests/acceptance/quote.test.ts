@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { buildJob, buildSentJob } from '../support/builders';
+import { buildCostLine, buildJob, buildSentJob } from '../support/builders';
 import { enterJobDetails } from '../support/editor-actions';
 import { US_LOCALE } from '../support/locales';
 import { renderApp } from '../support/render-app';
@@ -152,7 +152,7 @@ test('the re-share prompt ends once the quote is shared', async () => {
   await press('Share');
   await press('Back');
 
-  expect(screen.queryByText(/has changed since/)).toBeNull();
+  expect(screen.queryByText(/changed this job since/)).toBeNull();
 });
 
 test('the original quote opens from the history after a change', async () => {
@@ -177,4 +177,54 @@ test('a failed share stores no revision and keeps the re-share prompt', async ()
     hasUnsharedChanges: true,
     quoteRevisions: [{ quote: { revision: 1 } }],
   });
+});
+
+async function shareDraftThenWait() {
+  const app = await renderApp(DRAFT_QUOTE);
+  await press('Share');
+  await press('Not yet');
+  jest.setSystemTime(new Date(2027, 0, 15, 9));
+  await app.returnToForeground();
+}
+
+test('a draft that is marked as sent days after sharing keeps the dates of its PDF', async () => {
+  await shareDraftThenWait();
+  await press('Mark as sent');
+  await press('Mark as sent');
+
+  expect(getPreviewHtml()).toContain('10 January 2027');
+});
+
+test('a draft that changed after sharing is dated when it is marked as sent', async () => {
+  await shareDraftThenWait();
+  await chooseOption('One price');
+  await press('Mark as sent');
+  await press('Mark as sent');
+
+  expect(getPreviewHtml()).toContain('15 January 2027');
+});
+
+test('a draft can be shared when storage is full', async () => {
+  const { services } = await renderApp(DRAFT_QUOTE);
+  services.storage.failsWrites = true;
+  await press('Share');
+
+  expect(services.files.sharedFiles).toHaveLength(1);
+});
+
+test('marking a new quote as sent offers to open its job', async () => {
+  const app = await renderApp(DRAFT_QUOTE);
+  await press('Mark as sent');
+  await press('Mark as sent');
+  await press('Open job');
+
+  expect(app.getPathname()).toBe('/jobs/job-1');
+});
+
+test('a quote whose only category is Other prints the job title instead', async () => {
+  await renderApp({
+    ...DRAFT_QUOTE,
+    jobs: [buildJob({ costLines: [buildCostLine({ kind: 'other' })] })],
+  });
+  expect(getPreviewHtml()).not.toContain('>Other<');
 });

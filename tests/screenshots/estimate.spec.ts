@@ -39,6 +39,7 @@ test('a first job', async ({ page }) => {
   await receiveSharedFile(page);
   await captureScreen(page, 'quote-mark-as-sent');
   await press(page, 'Mark as sent');
+  await captureScreen(page, 'quote-sent-toast');
   await press(page, 'Back');
   await captureScreen(page, 'jobs-tip');
 });
@@ -51,6 +52,9 @@ test('an existing estimate', async ({ page }) => {
   await captureScreen(page, 'cost-sheet');
   await press(page, 'Close');
   await press(page, 'Discard');
+  await press(page, /^Client, /);
+  await captureScreen(page, 'editor-chosen-client-sheet');
+  await press(page, 'Done');
   await press(page, /^Scope, /);
   await captureScreen(page, 'editor-scope-sheet');
   await press(page, 'Done');

@@ -14,7 +14,7 @@ const SCREENS = {
 
 for (const [name, path] of Object.entries(SCREENS)) {
   test(`large text ${name}`, async ({ page }) => {
-    await openApp(page, { ...PRO_YEAR, fontScale: '2', path });
+    await openApp(page, { ...PRO_YEAR, textSize: 'largest', path });
     await captureScreen(page, `large-text-${name}`);
     await page.mouse.move(100, 300);
     await page.mouse.wheel(0, page.viewportSize().height * 0.8);
@@ -23,7 +23,7 @@ for (const [name, path] of Object.entries(SCREENS)) {
 }
 
 test('large text sheet and dialog', async ({ page }) => {
-  await openApp(page, { ...PRO_YEAR, fontScale: '2', path: '/jobs/washroom/edit' });
+  await openApp(page, { ...PRO_YEAR, textSize: 'largest', path: '/jobs/washroom/edit' });
   await scrollToText(page, 'Estimated cost');
   await captureScreen(page, 'large-text-price');
   await press(page, 'Add material');

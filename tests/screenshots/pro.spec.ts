@@ -88,3 +88,9 @@ for (const [billingOutcome, name] of Object.entries({
     await captureScreen(page, name);
   });
 }
+
+test('insights over ten years', async ({ page }) => {
+  await openApp(page, { sampleData: 'fiveThousandJobs', plan: 'pro', path: '/insights' });
+  await page.getByText('Revenue', { exact: true }).waitFor();
+  await captureScreen(page, 'insights-ten-years');
+});

@@ -51,6 +51,7 @@ export function buildJob(overrides = {}) {
     taxRatePct: 20,
     depositPct: null,
     quoteLayout: 'byCategory',
+    sharedDraftQuote: null,
     quoteRevisions: [],
     hasUnsharedChanges: false,
     costLines: buildWashroomCostLines(),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../ui/button';
@@ -14,7 +14,15 @@ interface LongTextInputProps extends TextFieldProps {
   hint: string;
 }
 
-export function LongTextInput({ hint, error, ...inputProps }: LongTextInputProps): ReactElement {
+export function LongTextInput({
+  label,
+  hint,
+  error,
+  value,
+  onChangeText,
+}: LongTextInputProps): ReactElement {
+  // Props reach a sheet one render late, which would move the caret, so the text is held here too.
+  const [text, setText] = useState(value);
   return (
     <>
       <InputBox
@@ -22,7 +30,12 @@ export function LongTextInput({ hint, error, ...inputProps }: LongTextInputProps
         autoFocus
         isInvalid={error !== undefined}
         style={styles.input}
-        {...inputProps}
+        label={label}
+        value={text}
+        onChangeText={(nextText) => {
+          setText(nextText);
+          onChangeText(nextText);
+        }}
       />
       <FieldMessage hint={hint} error={error} />
     </>

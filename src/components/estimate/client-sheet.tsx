@@ -1,5 +1,5 @@
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { parseClientForm } from '@/lib/clients/client-form';
 import { searchClients } from '@/lib/clients/client-search';
@@ -10,12 +10,15 @@ import { useAppSelector } from '@/store/hooks';
 
 import { Button } from '../ui/button';
 import { Group } from '../ui/group';
+import { Icon } from '../ui/icon';
 import { LinkRow } from '../ui/link-row';
+import { ListRow } from '../ui/list-row';
 import { Sheet } from '../ui/sheet';
 import { NEXT_FIELD_PROPS, TextField } from '../ui/text-field';
 import type { SheetController } from '../ui/use-sheet';
 
 const MAX_SUGGESTION_COUNT = 3;
+const BLANK_CLIENT: ClientEntry = { id: null, name: '', contact: '' };
 
 interface ClientSheetProps {
   controller: SheetController;
@@ -25,28 +28,44 @@ interface ClientSheetProps {
 
 function ClientFields({ controller, client, onChange }: ClientSheetProps): ReactElement {
   const clients = useAppSelector(selectClientsByRecency);
-  const isNewClient = client.id === null;
+  // Props reach a sheet one render late, which would move the caret, so the text is held here too.
+  const [entry, setEntry] = useState(client);
+  const isNewClient = entry.id === null;
   const suggestions = isNewClient
-    ? searchClients(clients, client.name).slice(0, MAX_SUGGESTION_COUNT)
+    ? searchClients(clients, entry.name).slice(0, MAX_SUGGESTION_COUNT)
     : [];
-  const { errors } = parseClientForm(client);
+  const { errors } = parseClientForm(entry);
+
+  function updateEntry(changes: Partial<ClientEntry>): void {
+    setEntry({ ...entry, ...changes });
+    onChange({ ...entry, ...changes });
+  }
 
   return (
     <>
-      <TextField
-        label="Client name"
-        placeholder={clients.length > 0 ? 'Search, or type a new client' : undefined}
-        autoCapitalize="words"
-        autoCorrect={false}
-        autoFocus={isNewClient}
-        {...NEXT_FIELD_PROPS}
-        value={client.name}
-        error={client.name.trim() === '' ? undefined : errors.name}
-        // Another name means another client, who must not inherit this one's address.
-        onChangeText={(name) =>
-          onChange({ id: null, name, contact: isNewClient ? client.contact : '' })
-        }
-      />
+      {isNewClient ? (
+        <TextField
+          label="Client name"
+          placeholder={clients.length > 0 ? 'Search, or type a new client' : undefined}
+          autoCapitalize="words"
+          autoCorrect={false}
+          autoFocus
+          {...NEXT_FIELD_PROPS}
+          value={entry.name}
+          error={entry.name.trim() === '' ? undefined : errors.name}
+          onChangeText={(name) => updateEntry({ name })}
+        />
+      ) : (
+        <Group>
+          <ListRow
+            leading={<Icon icon={UserRound} />}
+            title={entry.name}
+            amount="Change client"
+            amountColor="successText"
+            onPress={() => setEntry(BLANK_CLIENT)}
+          />
+        </Group>
+      )}
       {suggestions.length > 0 && (
         <Group>
           {suggestions.map((suggestion) => (
@@ -63,10 +82,11 @@ function ClientFields({ controller, client, onChange }: ClientSheetProps): React
       <TextField
         label="Contact"
         placeholder="Address, phone, email"
+        hint={isNewClient ? undefined : 'To rename this client, open them from Clients.'}
         multiline
-        value={client.contact}
+        value={entry.contact}
         error={errors.contact}
-        onChangeText={(contact) => onChange({ ...client, contact })}
+        onChangeText={(contact) => updateEntry({ contact })}
       />
       <Button label="Done" onPress={() => controller.closeSheet()} />
     </>

@@ -1,18 +1,15 @@
 import { router } from 'expo-router';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { isSentQuoteChanged } from '@/lib/estimate/apply-estimate';
 import type { EstimateForm } from '@/lib/estimate/estimate-form';
-import type { EstimateValues } from '@/lib/estimate/estimate-values';
 import type { Job } from '@/lib/jobs/job';
 import { sumAmounts } from '@/lib/money/decimal';
 import { sumCostsByKind } from '@/lib/pricing/cost-totals';
-import { calculateClientTotal } from '@/lib/pricing/estimate';
 import { useServices } from '@/services/services-context';
-import { selectJobClient } from '@/store/clients/client-selectors';
 import { discardUnsavedEstimate, saveEstimate } from '@/store/estimate/estimate-thunks';
-import { useAppDispatch, useAppStore } from '@/store/hooks';
+import { useAppDispatch } from '@/store/hooks';
 
 import { Tip } from '../common/tip';
 import { useDiscardGuard } from '../common/use-discard-guard';
@@ -23,8 +20,8 @@ import { CostLineList } from '../costs/cost-line-list';
 import { CostLineSheet } from '../costs/cost-line-sheet';
 import { useCostLineSheet } from '../costs/use-cost-line-sheet';
 import { useLabourRate } from '../costs/use-labour-rate';
-import { useConfirmation } from '../ui/confirm-provider';
 import { navigateBack } from '../ui/navigate-back';
+import { Notice } from '../ui/notice';
 import { ScreenBody, type ScreenScrollView } from '../ui/screen-body';
 import { Section } from '../ui/section';
 import { StackScreenLayout } from '../ui/stack-screen-layout';
@@ -37,6 +34,7 @@ import { PriceBar } from './price-bar';
 import { PriceSummary } from './price-summary';
 import { useAutosave } from './use-autosave';
 import { useEstimateForm } from './use-estimate-form';
+import { useSaveConfirmation } from './use-save-confirmation';
 
 interface EstimateEditorProps {
   /** Omit for a new job. */
@@ -49,14 +47,13 @@ interface EstimateEditorProps {
 export function EstimateEditor({
   job,
   baselineForm,
-  unsavedForm = baselineForm,
+  unsavedForm,
 }: EstimateEditorProps): ReactElement {
   const dispatch = useAppDispatch();
-  const store = useAppStore();
   const { haptics } = useServices();
-  const requestConfirmation = useConfirmation();
+  const confirmSave = useSaveConfirmation(job, baselineForm);
   const { form, hasChanges, priceResult, errors, validate, updateForm, saveLine, removeLine } =
-    useEstimateForm(baselineForm, unsavedForm);
+    useEstimateForm(baselineForm, unsavedForm ?? baselineForm);
   const { jobId, costLines, currency } = form;
   const { pricing } = priceResult;
   const formatAmount = useMoneyFormatter(currency);
@@ -70,21 +67,6 @@ export function EstimateEditor({
     dispatch(discardUnsavedEstimate(jobId)),
   );
 
-  async function confirmSentQuoteChange(values: EstimateValues): Promise<boolean> {
-    if (!job || !isSentQuoteChanged(job, selectJobClient(store.getState(), job), values))
-      return true;
-    const oldTotal = formatAmount(calculateClientTotal(job).clientTotal);
-    const newTotal = formatAmount(calculateClientTotal(values).clientTotal);
-    const totalChange =
-      oldTotal === newTotal ? '' : `The client total goes from ${oldTotal} to ${newTotal}. `;
-    return requestConfirmation({
-      title: 'Change a quote you have sent?',
-      message: `${totalChange}Share it again afterwards, so your client has the new version.`,
-      confirmLabel: 'Save changes',
-      cancelLabel: 'Keep editing',
-    });
-  }
-
   const save = useOperation('Job not saved', async () => {
     const { values, hasDetailsError } = validate();
     if (values === null) {
@@ -94,7 +76,7 @@ export function EstimateEditor({
         animated: false,
       });
     }
-    if (!(await confirmSentQuoteChange(values))) return;
+    if (!(await confirmSave(values))) return;
     await dispatch(saveEstimate(values));
     haptics.playFeedback('success');
     leaveScreen(job ? navigateBack : () => router.replace(`/jobs/${jobId}/quote`));
@@ -115,6 +97,12 @@ export function EstimateEditor({
           />
         }
       >
+        {job && unsavedForm && (
+          <Notice
+            icon={FilePenLine}
+            message="These are changes you did not save last time. Close to discard them."
+          />
+        )}
         <JobFields form={form} errors={errors} onChange={updateForm} />
         <Section title="Costs" amount={formatAmount(estimatedCost)}>
           <CostLineList

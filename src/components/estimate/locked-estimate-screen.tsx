@@ -1,3 +1,4 @@
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import type { ReactElement } from 'react';
 
 import { filterByPhase } from '@/lib/jobs/cost-line';
@@ -5,11 +6,14 @@ import type { Job } from '@/lib/jobs/job';
 import { formatRate } from '@/lib/numbers/format-number';
 import { calculateEstimate } from '@/lib/pricing/estimate';
 import { useServices } from '@/services/services-context';
+import { selectUnsavedForm } from '@/store/estimate/estimate-selectors';
+import { useAppSelector } from '@/store/hooks';
 
 import { useMoneyFormatter } from '../common/use-money-formatter';
 import { CostLineList } from '../costs/cost-line-list';
 import { LockedJobNotice } from '../paywall/locked-job-notice';
 import { AmountRow } from '../ui/amount-row';
+import { Footnote } from '../ui/footnote';
 import { Group } from '../ui/group';
 import { PageTitle } from '../ui/page-title';
 import { ScreenBody } from '../ui/screen-body';
@@ -22,6 +26,9 @@ import { ProfitRow } from './profit-row';
 /** The read-only form of the editor. */
 export function LockedEstimateScreen({ job }: { job: Job }): ReactElement {
   const { locale } = useServices();
+  const hasUnsavedChanges = useAppSelector(
+    (state) => selectUnsavedForm(state, job.id) !== undefined,
+  );
   const formatAmount = useMoneyFormatter(job.currency);
   const estimate = calculateEstimate({ ...job, customPrice: job.chosenPrice });
 
@@ -29,6 +36,11 @@ export function LockedEstimateScreen({ job }: { job: Job }): ReactElement {
     <StackScreenLayout isModal title={`Estimate ${job.quoteRef}`}>
       <ScreenBody>
         <LockedJobNotice />
+        {hasUnsavedChanges && (
+          <Footnote icon={FilePenLine}>
+            Your unsaved changes are kept, and come back when this job is unlocked.
+          </Footnote>
+        )}
         <PageTitle>{job.title}</PageTitle>
         {job.scope !== '' && <Text color="textSecondary">{job.scope}</Text>}
         <Section title="Costs" amount={formatAmount(estimate.estimatedCost)}>

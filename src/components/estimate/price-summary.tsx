@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import type { EstimateForm } from '@/lib/estimate/estimate-form';
-import { formatPriceInput } from '@/lib/estimate/format-price-input';
 import type { PriceFormResult } from '@/lib/estimate/price-form';
 import { getFieldError } from '@/lib/forms/form-result';
 import { DEPOSIT_RULE, parseNumberField } from '@/lib/forms/number-fields';
@@ -12,11 +11,9 @@ import { useMoneyFormatter } from '../common/use-money-formatter';
 import { AmountRow } from '../ui/amount-row';
 import { Button } from '../ui/button';
 import { Group } from '../ui/group';
-import { InlineNumberInput } from '../ui/inline-number-input';
-import { InputRow } from '../ui/input-row';
-import { Text } from '../ui/text';
 
 import { PercentRow } from './percent-row';
+import { PriceInputRow, type PriceInputRowProps } from './price-input-row';
 import { ProfitRow } from './profit-row';
 
 interface PriceSummaryProps extends PriceFormResult {
@@ -42,45 +39,22 @@ export function PriceSummary({
       ? calculateDeposit(pricing.clientTotal, depositResult.value, currency)
       : undefined;
 
-  function renderAmountInput(
+  function getEntryProps(
     source: 'price' | 'clientTotal',
-    label: string,
-    amount: number | undefined,
-    hint?: string,
-  ): ReactElement {
-    const calculatedText = amount === undefined ? '' : formatPriceInput(amount, currency, locale);
-    const isTyped = priceEntry.source === source;
-
-    function formatTypedText(): void {
-      if (!isTyped || pricing === null || pricing.isTotalAdjusted) return;
-      onChange({
-        priceEntry: pricing.isPriceFixed
-          ? { source, text: calculatedText }
-          : { source: 'suggested' },
-      });
-    }
-
-    return (
-      <InputRow error={errors[source]} hint={hint}>
-        <Text variant="bodyStrong">{label}</Text>
-        <InlineNumberInput
-          label={label}
-          minLength={10}
-          placeholder={calculatedText}
-          value={isTyped ? priceEntry.text : calculatedText}
-          isInvalid={errors[source] !== undefined}
-          onChangeText={(text) => onChange({ priceEntry: { source, text } })}
-          onBlur={formatTypedText}
-        />
-      </InputRow>
-    );
+  ): Pick<PriceInputRowProps, 'typedText' | 'currency' | 'error' | 'onChangeText'> {
+    return {
+      typedText: priceEntry.source === source ? priceEntry.text : null,
+      currency,
+      error: errors[source],
+      onChangeText: (text) => onChange({ priceEntry: { source, text } }),
+    };
   }
 
   return (
     <Group>
       <AmountRow label="Estimated cost" amount={formatAmount(estimatedCost)} />
-      {renderAmountInput('price', 'Your price', pricing?.chosenPrice)}
-      {pricing && pricing.chosenPrice !== pricing.suggestedPrice && (
+      <PriceInputRow label="Your price" amount={pricing?.chosenPrice} {...getEntryProps('price')} />
+      {pricing && pricing.suggestedPrice > 0 && pricing.chosenPrice !== pricing.suggestedPrice && (
         <Button
           variant="link"
           label="Use suggested price"
@@ -96,14 +70,16 @@ export function PriceSummary({
         error={errors.taxRate}
         onChangeText={(taxRateText) => onChange({ taxRateText })}
       />
-      {renderAmountInput(
-        'clientTotal',
-        'Client total',
-        pricing?.clientTotal,
-        pricing?.isTotalAdjusted
-          ? `No price gives exactly that once ${form.taxLabel} is rounded, so the total is ${formatAmount(pricing.clientTotal)}.`
-          : undefined,
-      )}
+      <PriceInputRow
+        label="Client total"
+        amount={pricing?.clientTotal}
+        hint={
+          pricing?.isTotalAdjusted
+            ? `No price gives the total you typed once ${form.taxLabel} is rounded, so the total is ${formatAmount(pricing.clientTotal)}.`
+            : undefined
+        }
+        {...getEntryProps('clientTotal')}
+      />
       <PercentRow
         label="Deposit"
         inputLabel="Deposit"

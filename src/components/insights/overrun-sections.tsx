@@ -23,10 +23,11 @@ export function OverrunSections({
 }): ReactElement {
   const { locale } = useServices();
   const formatAmount = useMoneyFormatter(currency);
+  const hasOverrun = insights.kinds.some(({ overrunJobCount }) => overrunJobCount > 0);
   return (
     <>
       {insights.kinds.length > 0 && (
-        <Section title="Where estimates ran over">
+        <Section title={hasOverrun ? 'Where estimates ran over' : 'Estimate against actual'}>
           <Group>
             {insights.kinds.map(({ kind, overrunPct, overrunJobCount, jobCount }) => (
               <ListRow

@@ -42,6 +42,10 @@ export function JobDetailScreen({ job }: { job: Job }): ReactElement {
   const changeStatus = useStatusChange(job);
   const previousStatus = getPreviousStatus(job.status);
 
+  function openQuote(): void {
+    router.navigate(`/jobs/${job.id}/quote`);
+  }
+
   const remove = useOperation('Job not deleted', async () => {
     const isConfirmed = await requestConfirmation({
       title: `Delete ${job.quoteRef}?`,
@@ -73,7 +77,10 @@ export function JobDetailScreen({ job }: { job: Job }): ReactElement {
       <ScreenBody footer={!isLocked && <JobFooter job={job} onStatusChange={changeStatus.run} />}>
         <JobSummary job={job} />
         {isLocked && <LockedJobNotice />}
-        <QuoteNotice job={job} onRenew={isLocked ? undefined : () => changeStatus.run('draft')} />
+        <QuoteNotice
+          job={job}
+          onRenew={isLocked ? undefined : () => changeStatus.run('draft', openQuote)}
+        />
         <DueReminderNotice job={job} isLocked={isLocked} />
         <StatusStepper job={job} isLocked={isLocked} onSelect={changeStatus.run} />
         <Columns minColumnWidth={84} gap={8}>
@@ -83,12 +90,7 @@ export function JobDetailScreen({ job }: { job: Job }): ReactElement {
             label={isLocked ? 'View estimate' : 'Edit estimate'}
             onPress={() => router.navigate(`/jobs/${job.id}/edit`)}
           />
-          <TileButton
-            isVertical
-            icon={FileText}
-            label="Quote"
-            onPress={() => router.navigate(`/jobs/${job.id}/quote`)}
-          />
+          <TileButton isVertical icon={FileText} label="Quote" onPress={openQuote} />
           <TileButton
             isVertical
             icon={ClipboardCheck}

@@ -39,7 +39,7 @@ export function QuoteNotice({ job, onRenew }: QuoteNoticeProps): ReactElement | 
     return (
       <Notice
         icon={RefreshCw}
-        message="This quote has changed since your client got it."
+        message="You have changed this job since you sent its quote."
         actions={[
           { label: 'Share the new quote', onPress: () => router.navigate(`/jobs/${job.id}/quote`) },
         ]}

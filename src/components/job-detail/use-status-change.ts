@@ -12,7 +12,7 @@ import type { ConfirmOptions } from '../ui/confirm-dialog';
 import { useConfirmation } from '../ui/confirm-provider';
 
 const FORWARD_MESSAGES: Partial<Record<JobStatus, string>> = {
-  sent: 'This fixes the price and keeps a copy of the quote as it is today.',
+  sent: 'This fixes the price and keeps a copy of the quote as you sent it.',
   accepted: 'Your client has said yes. You can record actual costs from now on.',
   completed: 'It leaves your pipeline and counts as revenue.',
 };
@@ -34,15 +34,16 @@ function getStatusPrompt(job: Job, status: JobStatus): ConfirmOptions {
 }
 
 /** Asks, then moves `job` one step. Completing a job without actuals offers to record them. */
-export function useStatusChange(job: Job): Operation<[status: JobStatus]> {
+export function useStatusChange(job: Job): Operation<[status: JobStatus, onChanged?: () => void]> {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const requestConfirmation = useConfirmation();
 
-  return useOperation('Status not changed', async (status: JobStatus) => {
+  return useOperation('Status not changed', async (status: JobStatus, onChanged?: () => void) => {
     if (!(await requestConfirmation(getStatusPrompt(job, status)))) return;
     await dispatch(changeJobStatus(job.id, status));
     haptics.playFeedback('success');
+    onChanged?.();
     if (status !== 'completed' || filterByPhase(job.costLines, 'actual').length > 0) return;
 
     const shouldRecordActuals = await requestConfirmation({

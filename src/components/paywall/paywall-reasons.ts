@@ -4,7 +4,7 @@ import { FREE_JOB_LIMIT } from '@/lib/entitlement/free-plan';
 import type { LinkParam } from '@/lib/links/link-params';
 
 /** What the paywall says, by what the user was trying to do. */
-export const PAYWALL_MESSAGES = {
+const PAYWALL_MESSAGES = {
   general: 'Price as many jobs as you like, and learn from every one.',
   jobLimit: `You’re using all ${FREE_JOB_LIMIT} free jobs. Go Pro, or delete one to free a slot.`,
   lockedJob: `The free plan edits your ${FREE_JOB_LIMIT} newest jobs. Pro unlocks them all.`,
@@ -15,6 +15,11 @@ export const PAYWALL_MESSAGES = {
 };
 
 export type PaywallReason = keyof typeof PAYWALL_MESSAGES;
+
+export function describePaywallReason(reason: PaywallReason, lockedJobCount: number): string {
+  if (reason !== 'jobLimit' || lockedJobCount === 0) return PAYWALL_MESSAGES[reason];
+  return `The free plan has room for ${FREE_JOB_LIMIT} jobs. Go Pro, or delete ${lockedJobCount + 1} to free a slot.`;
+}
 
 export function parsePaywallReason(param: LinkParam): PaywallReason {
   const reasons = Object.keys(PAYWALL_MESSAGES) as PaywallReason[];

@@ -5,7 +5,7 @@ import Scale from 'lucide-react-native/icons/scale';
 import SheetIcon from 'lucide-react-native/icons/sheet';
 import type { ReactElement } from 'react';
 
-import { selectIsPro } from '@/store/entitlement/entitlement-selectors';
+import { selectIsPro, selectLockedJobCount } from '@/store/entitlement/entitlement-selectors';
 import { useAppSelector } from '@/store/hooks';
 
 import { Button } from '../ui/button';
@@ -19,7 +19,7 @@ import { StackScreenLayout } from '../ui/stack-screen-layout';
 import { Text } from '../ui/text';
 import { VerticalStack } from '../ui/vertical-stack';
 
-import { PAYWALL_MESSAGES, type PaywallReason } from './paywall-reasons';
+import { describePaywallReason, type PaywallReason } from './paywall-reasons';
 import { PurchaseActions } from './purchase-actions';
 import { useSubscriptionSummary } from './use-subscription-summary';
 
@@ -39,6 +39,7 @@ interface PaywallScreenProps {
 /** Offers Pro. For a subscriber it shows the subscription instead. */
 export function PaywallScreen({ reason, onActivated }: PaywallScreenProps): ReactElement {
   const isPro = useAppSelector(selectIsPro);
+  const lockedJobCount = useAppSelector(selectLockedJobCount);
   const subscriptionSummary = useSubscriptionSummary();
 
   return (
@@ -60,7 +61,7 @@ export function PaywallScreen({ reason, onActivated }: PaywallScreenProps): Reac
           <Text color="textSecondary">
             {isPro
               ? `${subscriptionSummary}. Manage or cancel it in your phone’s app store.`
-              : PAYWALL_MESSAGES[reason]}
+              : describePaywallReason(reason, lockedJobCount)}
           </Text>
         </VerticalStack>
         <Group>

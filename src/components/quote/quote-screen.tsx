@@ -1,16 +1,13 @@
 import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
 import type { Job } from '@/lib/jobs/job';
 import type { LinkParam } from '@/lib/links/link-params';
 import type { QuoteDocument, QuoteLayout } from '@/lib/quote/quote-document';
-import { hasPendingRevision } from '@/lib/quote/quote-revisions';
 import { selectIsJobLocked } from '@/store/entitlement/entitlement-selectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectCurrentQuote } from '@/store/quote/quote-selectors';
@@ -25,11 +22,12 @@ import { ChipGroup, type ChipOption } from '../ui/chip-group';
 import { Field } from '../ui/field';
 import { Footnote } from '../ui/footnote';
 import { IconButton } from '../ui/icon-button';
-import { Notice } from '../ui/notice';
 import { ScreenBody } from '../ui/screen-body';
 import { StackScreenLayout } from '../ui/stack-screen-layout';
+import { showToast } from '../ui/toast';
 
 import { QuotePage } from './quote-page';
+import { QuoteStateNotice } from './quote-state-notice';
 import { useQuoteDelivery } from './use-quote-delivery';
 
 const LAYOUT_OPTIONS: ChipOption<QuoteLayout>[] = [
@@ -54,8 +52,14 @@ function QuotePreview({ job, quote, isFromHistory }: QuotePreviewProps): ReactEl
   const changeLayout = useOperation('Layout not changed', (layout: QuoteLayout) =>
     dispatch(setQuoteLayout(job.id, layout)),
   );
+
+  function markAsSent(): void {
+    const action = { label: 'Open job', onPress: () => router.dismissTo(`/jobs/${job.id}`) };
+    changeStatus.run('sent', () => showToast({ type: 'success', title: 'Marked as sent', action }));
+  }
+
   const { share, print } = useQuoteDelivery(job, quote, () => {
-    if (canMarkAsSent) changeStatus.run('sent');
+    if (canMarkAsSent) markAsSent();
   });
 
   return (
@@ -82,7 +86,7 @@ function QuotePreview({ job, quote, isFromHistory }: QuotePreviewProps): ReactEl
                 variant="secondary"
                 label="Mark as sent"
                 isDisabled={share.isPending}
-                onPress={() => changeStatus.run('sent')}
+                onPress={markAsSent}
               />
             )}
             <Button icon={Share} label="Share" isBusy={share.isPending} onPress={share.run} />
@@ -100,19 +104,7 @@ function QuotePreview({ job, quote, isFromHistory }: QuotePreviewProps): ReactEl
             />
           </Field>
         )}
-        {isFromHistory && (
-          <Notice
-            tone="neutral"
-            icon={History}
-            message={`${quote.revision === 1 ? 'The original quote' : `Revision ${quote.revision}`}, exactly as it was sent.`}
-          />
-        )}
-        {!isFromHistory && hasPendingRevision(job) && (
-          <Notice
-            icon={RefreshCw}
-            message={`Changed since you sent it. Sharing makes this revision ${quote.revision}, dated today.`}
-          />
-        )}
+        <QuoteStateNotice job={job} quote={quote} isFromHistory={isFromHistory} />
         <QuotePage quote={quote} />
         <Footnote icon={EyeOff}>Your costs and margin never appear on it.</Footnote>
       </ScreenBody>

@@ -20,7 +20,8 @@ export function InlineNumberInput({
   ...inputProps
 }: InlineNumberInputProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const characterCount = Math.max(minLength, inputProps.value.length) + (inputProps.suffix ? 2 : 0);
+  const { value, unfocusedText = '', suffix } = inputProps;
+  const characterCount = Math.max(minLength, value.length, unfocusedText.length) + (suffix ? 2 : 0);
   const width = FRAME_WIDTH + characterCount * CHARACTER_WIDTH * Math.min(fontScale, 2);
   return (
     <View style={[styles.box, { width }]}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII, useTheme } from '@/theme';
 
+import { Amount } from './amount';
 import { BaseInput, type BaseInputProps } from './base-input';
 import { Text } from './text';
 
@@ -17,6 +18,8 @@ export interface InputBoxProps extends BaseInputProps {
   prefix?: string;
   suffix?: string;
   isInvalid?: boolean;
+  /** Covers the value while the input is not focused, such as with a formatted amount. */
+  unfocusedText?: string;
 }
 
 /** A framed text input with optional fixed text before and after it. */
@@ -24,6 +27,7 @@ export function InputBox({
   prefix,
   suffix,
   isInvalid = false,
+  unfocusedText,
   onFocus,
   onBlur,
   style,
@@ -58,6 +62,11 @@ export function InputBox({
         }}
         {...inputProps}
       />
+      {unfocusedText !== undefined && !isFocused && (
+        <View aria-hidden style={[styles.cover, { backgroundColor: colors.surface }]}>
+          <Amount>{unfocusedText}</Amount>
+        </View>
+      )}
       {suffix && <Text style={styles.affix}>{suffix}</Text>}
     </View>
   );
@@ -72,6 +81,16 @@ const styles = StyleSheet.create({
     borderRadius: RADII.input,
   },
   border: { position: 'absolute', inset: 0, borderRadius: RADII.input, pointerEvents: 'none' },
+  cover: {
+    position: 'absolute',
+    top: 3,
+    bottom: 3,
+    left: 8,
+    right: 14,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   affix: { flexShrink: 0 },
   multiline: { minHeight: 70, maxHeight: 200, paddingVertical: 12, textAlignVertical: 'top' },
 });

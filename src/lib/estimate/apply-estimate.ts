@@ -40,6 +40,7 @@ export function createJob(
     status: 'draft',
     sentAt: null,
     declinedAt: null,
+    sharedDraftQuote: null,
     quoteRevisions: [],
     hasUnsharedChanges: false,
     statusEvents: [],

@@ -34,5 +34,5 @@ test('takes a contact that was changed after the autosave', () => {
 
 test('fixes the price of a job that was sent after the autosave', () => {
   const job = buildSentJob({ sentAt: LATER, updatedAt: LATER });
-  expect(resumeWith({ job }).priceEntry).toEqual({ source: 'price', text: '£1,333.33' });
+  expect(resumeWith({ job }).priceEntry).toEqual({ source: 'price', text: '1333.33' });
 });

@@ -9,6 +9,7 @@ import { DESCRIPTION_RULE, parseTextField, UNIT_RULE } from '../forms/text-field
 import type { DecimalSeparator } from '../locale/device-locale';
 import { getMinorUnitDigits } from '../money/currencies';
 import { formatDecimalInput } from '../numbers/format-number';
+import { calculateLineAmount } from '../pricing/cost-totals';
 
 import { LABOUR_UNITS, type CostKind, type CostLine } from './cost-line';
 
@@ -35,9 +36,11 @@ export function isTimedLabour({ kind, unit }: Pick<CostLine, 'kind' | 'unit'>): 
   return kind === 'labour' && LABOUR_UNITS.some((labourUnit) => labourUnit === unit);
 }
 
-/** Returns the rate and unit of the first timed labour line in `costLines`, or the hourly default. */
+/** Returns the rate and unit of the costliest timed labour line in `costLines`, or the hourly default. */
 export function getLabourRate(costLines: CostLine[], defaultHourlyRate: number): LabourRate {
-  const line = costLines.find(isTimedLabour);
+  const [line] = costLines
+    .filter(isTimedLabour)
+    .sort((left, right) => calculateLineAmount(right) - calculateLineAmount(left));
   return { unit: line?.unit ?? 'hour', unitCost: line?.unitCost ?? defaultHourlyRate };
 }
 

@@ -67,6 +67,8 @@ export const jobSchema = z.object({
   depositPct: percentSchema.nullable(),
 
   quoteLayout: z.enum(QUOTE_LAYOUTS),
+  /** The quote that was last shared or printed as a draft, until the job is marked as sent. */
+  sharedDraftQuote: quoteDocumentSchema.nullable(),
   /** The quotes as sent, oldest first. */
   quoteRevisions: z.array(quoteRevisionSchema),
   /** True from a change to a sent quote until the user shares it as a new revision. */

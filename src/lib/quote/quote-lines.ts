@@ -15,6 +15,8 @@ function isVisibleToClient({ phase, kind, isContingency }: CostLine): boolean {
 
 function listCategories(costLines: CostLine[]): CostedLine[] {
   const costs = sumCostsByKind(costLines, 'estimate');
+  // "Other" says nothing without another category beside it.
+  if (costs.labour === 0 && costs.material === 0) return [];
   return COST_KINDS.filter((kind) => costs[kind] > 0).map((kind) => ({
     description: COST_KIND_LABELS[kind].plural,
     quantity: null,

@@ -34,6 +34,15 @@ export function getCurrentQuote(
   return isUnchanged ? quote : { ...quote, revision: revision + 1 };
 }
 
+/** Gives `quote` the dates of the shared draft, if that is otherwise the same document. */
+export function applySharedDates(quote: QuoteDocument, { sharedDraftQuote }: Job): QuoteDocument {
+  if (sharedDraftQuote === null) return quote;
+  const { issuedOn, validUntil } = sharedDraftQuote;
+  return isSameValue({ ...quote, issuedOn, validUntil }, sharedDraftQuote)
+    ? sharedDraftQuote
+    : quote;
+}
+
 /** Stores `quote`, a result of `getCurrentQuote`, as the version that the client holds. */
 export function recordSentQuote(job: Job, quote: QuoteDocument, now: Timestamp): Job {
   const earlierRevisions = job.quoteRevisions.filter(
@@ -42,6 +51,7 @@ export function recordSentQuote(job: Job, quote: QuoteDocument, now: Timestamp):
   return {
     ...job,
     isPriceFixed: true,
+    sharedDraftQuote: null,
     hasUnsharedChanges: false,
     quoteRevisions: [...earlierRevisions, { layout: job.quoteLayout, createdAt: now, quote }],
   };

@@ -41,20 +41,18 @@ export function removeActualLine(jobId: string, lineId: string): AppThunk<Promis
   return updateActuals(jobId, (actualLines) => actualLines.filter(({ id }) => id !== lineId));
 }
 
-/** Records the estimate of `kind` as its actual cost, unless it already has an actual line. */
+/**
+ * Records the estimate of `kind` as its actual cost, unless it already has an actual line. A job
+ * that went to plan did not spend its allowance, so that is not copied.
+ */
 export function copyEstimateToActuals(jobId: string, kind: CostKind): AppThunk<Promise<void>> {
   return (dispatch, _getState, { createId }) =>
     dispatch(
       updateActuals(jobId, (actualLines, estimateLines) => {
         if (actualLines.some((line) => line.kind === kind)) return actualLines;
         const copiedLines = estimateLines
-          .filter((line) => line.kind === kind)
-          .map((line): CostLine => ({
-            ...line,
-            id: createId(),
-            phase: 'actual',
-            isContingency: false,
-          }));
+          .filter((line) => line.kind === kind && !line.isContingency)
+          .map((line): CostLine => ({ ...line, id: createId(), phase: 'actual' }));
         return [...actualLines, ...copiedLines];
       }),
     );

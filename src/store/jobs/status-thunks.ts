@@ -1,7 +1,7 @@
 import type { Job, JobStatus } from '@/lib/jobs/job';
 import { canChangeStatus } from '@/lib/jobs/job-status';
 import { OperationError } from '@/lib/operation-error';
-import { recordSentQuote } from '@/lib/quote/quote-revisions';
+import { applySharedDates, recordSentQuote } from '@/lib/quote/quote-revisions';
 
 import { trackEvent } from '../analytics/track-event';
 import { selectCurrentQuote } from '../quote/quote-selectors';
@@ -19,7 +19,8 @@ export function changeJobStatus(jobId: string, status: JobStatus): AppThunk<Prom
         const event = { id: createId(), from: job.status, to: status, at: now };
         const fields = { status, statusEvents: [...job.statusEvents, event] };
         if (job.status === 'draft') {
-          const sentJob = recordSentQuote(job, selectCurrentQuote(state, job), now);
+          const quote = applySharedDates(selectCurrentQuote(state, job), job);
+          const sentJob = recordSentQuote(job, quote, now);
           return { ...sentJob, ...fields, sentAt: now };
         }
         return status === 'draft' ? { ...fields, sentAt: null } : fields;

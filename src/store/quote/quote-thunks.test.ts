@@ -167,10 +167,17 @@ test('sharing a quote that a later change has outdated keeps the re-share prompt
   expect(hasPendingRevision(getJob())).toBe(true);
 });
 
-test.each([
-  ['a draft', buildJob()],
-  ['an unchanged sent quote', buildSentJob()],
-])('sharing %s leaves the job as it is', async (_, job) => {
+test('sharing a draft changes nothing but its shared copy', async () => {
+  const job = buildJob();
+  const { getJob, shareCurrentQuote } = await createQuoteStore(job);
+
+  await shareCurrentQuote();
+
+  expect({ ...getJob(), sharedDraftQuote: null }).toEqual(job);
+});
+
+test('sharing an unchanged sent quote leaves the job as it is', async () => {
+  const job = buildSentJob();
   const { getJob, shareCurrentQuote } = await createQuoteStore(job);
 
   await shareCurrentQuote();

@@ -36,6 +36,12 @@ function recordNewRevision(jobId: string, quote: QuoteDocument): AppThunk<Promis
   });
 }
 
+function recordSharedDraft(jobId: string, quote: QuoteDocument): AppThunk<Promise<void>> {
+  return commitChanges((state) => ({
+    upserts: { jobs: [{ ...requireJob(state, jobId), sharedDraftQuote: quote }] },
+  }));
+}
+
 function restoreRevisions({
   id,
   quoteRevisions,
@@ -48,14 +54,21 @@ function restoreRevisions({
   });
 }
 
-/** Records a new revision, then runs `deliver`. The revision is withdrawn if `deliver` fails. */
+/** Records what the client gets, then runs `deliver`. A new revision is withdrawn if it fails. */
 function deliverQuote(
   jobId: string,
   quote: QuoteDocument,
   deliver: () => Promise<void>,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { logger }) => {
     const previousJob = requireJob(getState(), jobId);
+    if (previousJob.status === 'draft') {
+      // A draft can be shared from a full phone; it is then dated on the day it is marked as sent.
+      await dispatch(recordSharedDraft(jobId, quote)).catch((error: unknown) =>
+        logger.logError('recordSharedDraft', error),
+      );
+      return deliver();
+    }
     await dispatch(recordNewRevision(jobId, quote));
     try {
       await deliver();
