@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   amounts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    flexGrow: 20,
+    flexGrow: 2,
     maxWidth: '100%',
     columnGap: 12,
   },

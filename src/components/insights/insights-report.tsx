@@ -68,14 +68,16 @@ export function InsightsReport({
       <OtherCurrencyNote jobCount={insights.otherCurrencyJobCount} />
       <View style={styles.tiles}>
         <StatTile label="Revenue" value={formatAmount(insights.revenue)} />
-        <StatTile
-          label="Average overrun"
-          value={formatSignedPercent(insights.averageOverrunPct, locale)}
-        />
-        <StatTile
-          label="Quotes won"
-          value={winRatePct === null ? '—' : formatRate(Math.round(winRatePct), locale)}
-        />
+        <View style={[styles.tiles, styles.tilePair]}>
+          <StatTile
+            label="Average overrun"
+            value={formatSignedPercent(insights.averageOverrunPct, locale)}
+          />
+          <StatTile
+            label="Quotes won"
+            value={winRatePct === null ? '—' : formatRate(Math.round(winRatePct), locale)}
+          />
+        </View>
       </View>
       <MonthlyChart key={period} months={insights.months} currency={currency} />
       <OverrunSections insights={insights} currency={currency} />
@@ -90,5 +92,7 @@ export function InsightsReport({
 }
 
 const styles = StyleSheet.create({
+  // Wraps as one, which leaves a long revenue figure its own line.
+  tilePair: { flexGrow: 1, maxWidth: '100%' },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

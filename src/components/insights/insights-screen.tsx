@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { InsightsPeriod } from '@/lib/insights/insights';
 import { useServices } from '@/services/services-context';
@@ -50,7 +51,12 @@ export function InsightsScreen(): ReactElement {
       headerAccessory={isPro && <PeriodPicker period={period} onChange={setPeriod} />}
     >
       <ScreenBody>
-        {isPreparing && <ProgressBar label="Adding up your jobs" fraction={preparedFraction} />}
+        {isPreparing && (
+          <View style={styles.progress}>
+            <ChartIllustration />
+            <ProgressBar label="Adding up your jobs" fraction={preparedFraction} />
+          </View>
+        )}
         {insights && <InsightsReport insights={insights} period={period} />}
         {!isPro && (
           <EmptyState
@@ -65,3 +71,7 @@ export function InsightsScreen(): ReactElement {
     </TabScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { flexGrow: 1, alignSelf: 'center', justifyContent: 'center', gap: 20 },
+});

@@ -1,5 +1,5 @@
 const TARGET_INTERVAL_COUNT = 4;
-const ROUND_MULTIPLIERS = [1, 2, 5, 10];
+const ROUND_MULTIPLIERS = [1, 2, 2.5, 5, 10];
 
 interface AxisRange {
   min: number;

@@ -20,7 +20,11 @@ export function getInput(page: Page, label: string) {
 
 /** `fields` maps input labels to the text to type. */
 export async function fillFields(page: Page, fields: Record<string, string>) {
-  for (const [label, text] of Object.entries(fields)) await getInput(page, label).fill(text);
+  for (const [label, text] of Object.entries(fields)) {
+    // Unlike `fill`, `click` waits until a sheet has stopped moving.
+    await getInput(page, label).click();
+    await getInput(page, label).fill(text);
+  }
 }
 
 export async function addCost(page: Page, buttonName: string, fields: Record<string, string>) {
