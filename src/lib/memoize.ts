@@ -12,17 +12,24 @@ export function memoizeByKey<Args extends unknown[], Result>(
   };
 }
 
+interface MemoizedFunction<Key, Result> {
+  (key: Key): Result;
+  isCached(key: Key): boolean;
+}
+
 /** Caches the result of `compute` for as long as its immutable argument is reachable. */
 export function memoizeByObject<Key extends object, Result>(
   compute: (key: Key) => Result,
-): (key: Key) => Result {
+): MemoizedFunction<Key, Result> {
   const cache = new WeakMap<Key, Result>();
-  return (key) => {
+  function getResult(key: Key): Result {
     let result = cache.get(key);
     if (result === undefined) {
       result = compute(key);
       cache.set(key, result);
     }
     return result;
-  };
+  }
+  getResult.isCached = (key: Key): boolean => cache.has(key);
+  return getResult;
 }

@@ -2,6 +2,7 @@ import type { Services } from '@/services/services';
 
 import { startRecordSync } from './database/record-sync';
 import { startEntitlementSync } from './entitlement/entitlement-sync';
+import { startInsightsPrefetch } from './insights/insights-prefetch';
 import { reconcileNotifications } from './reminders/notification-thunks';
 import { startClockSync } from './session/clock-sync';
 import type { AppStore } from './store-types';
@@ -14,6 +15,7 @@ export function startBackgroundSync(store: AppStore, services: Services): () => 
     startEntitlementSync(store, services),
     startRecordSync(store, services, () => store.dispatch(reconcileNotifications())),
     startSearchIndexSync(store, services),
+    startInsightsPrefetch(store, services),
   ];
   return () => stopFunctions.forEach((stopSync) => stopSync());
 }

@@ -2,10 +2,15 @@ import { screen } from 'expo-router/testing-library';
 
 import { buildCostLine, buildJobs } from '../support/builders';
 import { renderApp } from '../support/render-app';
+import { advanceTime, openTab } from '../support/user-actions';
+
+function buildCompletedJobs(jobCount) {
+  const costLines = [buildCostLine({ phase: 'actual', unitCost: 4 })];
+  return buildJobs(jobCount, { status: 'completed', chosenPrice: 10, costLines });
+}
 
 function renderInsights(jobCount, configure) {
-  const costLines = [buildCostLine({ phase: 'actual', unitCost: 4 })];
-  const jobs = buildJobs(jobCount, { status: 'completed', chosenPrice: 10, costLines });
+  const jobs = buildCompletedJobs(jobCount);
   return renderApp({ url: '/insights', isPro: true, jobs, configure });
 }
 
@@ -26,4 +31,13 @@ test('shows the revenue of many jobs once they are added up', async () => {
 test('shows the revenue of a few jobs without waiting', async () => {
   await renderInsights(3, suspendBatches);
   expect(screen.getAllByText(/£30/)).not.toHaveLength(0);
+});
+
+test('opens without waiting once the jobs were added up after launch', async () => {
+  const app = await renderApp({ url: '/settings', isPro: true, jobs: buildCompletedJobs(600) });
+  await advanceTime(2000);
+  suspendBatches(app.services);
+  await openTab('Insights');
+
+  expect(screen.getByLabelText('Revenue, £6,000.00')).toBeOnTheScreen();
 });

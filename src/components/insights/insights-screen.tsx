@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import type { InsightsPeriod } from '@/lib/insights/insights';
 import { useServices } from '@/services/services-context';
 import { selectIsPro } from '@/store/entitlement/entitlement-selectors';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectInsights } from '@/store/insights/insights-selectors';
+import { useAppSelector, useAppStore } from '@/store/hooks';
+import { selectInsights, selectUnpreparedJobs } from '@/store/insights/insights-selectors';
 import { OUTCOME_BATCH_SIZE, prepareInsights } from '@/store/insights/insights-thunks';
-import { selectJobCount } from '@/store/jobs/job-selectors';
 
 import { openPaywall } from '../paywall/paywall-reasons';
 import { Button } from '../ui/button';
@@ -20,22 +19,23 @@ import { ChartIllustration } from './chart-illustration';
 import { InsightsReport } from './insights-report';
 import { PeriodPicker } from './period-picker';
 
-/** Returns a fraction from 0 to 1. With few jobs it is 1 at once, so that no progress bar flashes. */
+/** Returns a fraction from 0 to 1. With little to calculate it is 1 at once, so no bar flashes. */
 function usePreparedFraction(isPro: boolean): number {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { logger } = useServices();
-  const hasManyJobs = useAppSelector((state) => selectJobCount(state) > OUTCOME_BATCH_SIZE);
-  const [fraction, setFraction] = useState(0);
-  const needsPreparation = isPro && hasManyJobs;
+  const [fraction, setFraction] = useState(() =>
+    selectUnpreparedJobs(store.getState()).length > OUTCOME_BATCH_SIZE ? 0 : 1,
+  );
+  const isPreparing = isPro && fraction < 1;
 
   useEffect(() => {
-    if (!needsPreparation) return;
-    dispatch(prepareInsights(setFraction)).catch((error: unknown) => {
-      logger.logError('prepareInsights', error);
-      setFraction(1);
-    });
-  }, [needsPreparation, dispatch, logger]);
-  return needsPreparation ? fraction : 1;
+    if (!isPreparing) return;
+    store
+      .dispatch(prepareInsights(setFraction))
+      .catch((error: unknown) => logger.logError('prepareInsights', error))
+      .finally(() => setFraction(1));
+  }, [isPreparing, store, logger]);
+  return isPreparing ? fraction : 1;
 }
 
 export function InsightsScreen(): ReactElement {

@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { calculateInsights, type Insights, type InsightsPeriod } from '@/lib/insights/insights';
+import { getJobOutcome } from '@/lib/insights/job-outcome';
 import { findOverrunTrends, type OverrunTrend } from '@/lib/insights/overrun-hints';
+import type { Job } from '@/lib/jobs/job';
 
 import { selectCurrency } from '../business/business-selectors';
 import { selectIsPro } from '../entitlement/entitlement-selectors';
@@ -34,4 +36,9 @@ const selectCurrencyTrends = createSelector(
 /** Returns no trends on the free plan. */
 export function selectOverrunTrends(state: RootState, currency: string): OverrunTrend[] {
   return selectIsPro(state) ? selectCurrencyTrends(state, currency) : NO_TRENDS;
+}
+
+/** The jobs whose outcome is not cached yet. The cache is not state, so this is not memoised. */
+export function selectUnpreparedJobs(state: RootState): Job[] {
+  return selectJobsNewestFirst(state).filter((job) => !getJobOutcome.isCached(job));
 }
