@@ -37,4 +37,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android'), NATIVE_PROJECT],
   // The first test of a run with a cold cache also pays for transforming React Native.
   testTimeout: 180_000,
+  // A worker's heap grows with each suite, until it is too large to exit within Jest's deadline.
+  workerIdleMemoryLimit: '1GB',
 };

@@ -4,14 +4,14 @@ import { buildCostLine, buildJob, buildSentJob } from '../support/builders';
 import { buildCompletedJob } from '../support/completed-job';
 import { addCost } from '../support/editor-actions';
 import { renderApp } from '../support/render-app';
-import { getInput, press } from '../support/user-actions';
+import { getInput, pressButton } from '../support/user-actions';
 
 const url = '/jobs/job-1/actuals';
 
 test('actual labour inherits the estimate’s rate and unit', async () => {
   const costLines = [buildCostLine({ kind: 'labour', unit: 'day', unitCost: 300 })];
   await renderApp({ jobs: [buildSentJob({ status: 'accepted', costLines })], url });
-  await press('Record a cost');
+  await pressButton('Record a cost');
 
   expect(getInput('Day rate')).toHaveDisplayValue('300.00');
 });
@@ -25,8 +25,8 @@ test('the free plan shows totals and no comparison', async () => {
 
 test('buying Pro from the prompt returns to the comparison', async () => {
   await renderApp({ jobs: [buildCompletedJob()], url });
-  await press('Unlock the comparison');
-  await press(/^Get Pro/);
+  await pressButton('Unlock the comparison');
+  await pressButton(/^Get Pro/);
 
   expect(screen.getByLabelText(/^Actual profit, £383\.33/)).toBeOnTheScreen();
 });
@@ -39,7 +39,7 @@ test('a kind without an actual line reads "Not recorded"', async () => {
 
 test('one tap copies a kind’s estimate', async () => {
   await renderApp({ jobs: [buildCompletedJob()], url });
-  await press('Overheads, £100.00 estimated, Use estimate');
+  await pressButton('Overheads, £100.00 estimated, Use estimate');
 
   expect(screen.getByLabelText('Actual cost, £1,050.00')).toBeOnTheScreen();
 });
@@ -55,9 +55,9 @@ test('a failed write keeps the sheet open with its values', async () => {
 
 test('Undo restores a removed actual line', async () => {
   await renderApp({ jobs: [buildCompletedJob()], url });
-  await press(/^Material, 1 at/);
-  await press('Remove');
-  await press('Undo');
+  await pressButton(/^Material, 1 at/);
+  await pressButton('Remove');
+  await pressButton('Undo');
 
   expect(screen.getByLabelText('Actual cost, £950.00')).toBeOnTheScreen();
 });
@@ -75,7 +75,7 @@ test('with several labour rates, actual labour starts at that of the costliest l
     buildCostLine({ kind: 'labour', quantity: 64, unitCost: 35 }),
   ];
   await renderApp({ jobs: [buildSentJob({ status: 'accepted', costLines })], url });
-  await press('Record a cost');
+  await pressButton('Record a cost');
 
   expect(getInput('Hourly rate')).toHaveDisplayValue('35.00');
 });
@@ -86,7 +86,7 @@ test('copying an estimate does not record its allowance as spent', async () => {
     buildCostLine({ unitCost: 30, isContingency: true }),
   ];
   await renderApp({ jobs: [buildSentJob({ status: 'accepted', costLines })], url });
-  await press(/^Materials, .*Use estimate/);
+  await pressButton(/^Materials, .*Use estimate/);
 
   expect(screen.getByLabelText('Actual cost, £300.00')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { buildSentJob } from '../support/builders';
 import { addCost, enterJobDetails } from '../support/editor-actions';
 import { renderApp } from '../support/render-app';
-import { press, typeText } from '../support/user-actions';
+import { pressButton, typeText } from '../support/user-actions';
 
 test('nothing is sent before the first-run notice has been passed', async () => {
   const { services } = await renderApp({ business: null });
@@ -27,24 +27,24 @@ test('a screen is named by its route pattern, without its id or query', async ()
 test('no name, text or amount typed during a whole flow appears in any event', async () => {
   const { services } = await renderApp({ business: null, isPro: true });
   typeText('Business name', 'Private business');
-  await press('Save and start');
-  await press('New job');
+  await pressButton('Save and start');
+  await pressButton('New job');
   await enterJobDetails('Private title', 'Private client');
   await addCost('Add material', { Description: 'Private part', 'Cost each': '7777' });
   typeText('Your price', '9999');
-  await press('Save job');
-  await press('Share');
-  await press('I understand');
-  await press('Mark as sent');
-  await press('Back');
+  await pressButton('Save job');
+  await pressButton('Share');
+  await pressButton('I understand');
+  await pressButton('Mark as sent');
+  await pressButton('Back');
   typeText('Search jobs, clients or quotes', 'Private');
-  await press(/^Private title/);
-  await press('Mark as accepted');
-  await press('Mark as accepted');
-  await press(/^Reminder, /);
+  await pressButton(/^Private title/);
+  await pressButton('Mark as accepted');
+  await pressButton('Mark as accepted');
+  await pressButton(/^Reminder, /);
   typeText('Message', 'Private message');
-  await press(/^Remind me/);
-  await press('Record actuals');
+  await pressButton(/^Remind me/);
+  await pressButton('Record actuals');
   await addCost('Record a cost', { 'Cost each': '8888' });
 
   const { events } = services.analytics;

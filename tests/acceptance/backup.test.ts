@@ -3,34 +3,34 @@ import { screen } from 'expo-router/testing-library';
 import { buildBusinessProfile, buildJob, buildJobs, buildSentJob } from '../support/builders';
 import { buildPickedFile } from '../support/device-fakes';
 import { renderApp } from '../support/render-app';
-import { chooseOption, press } from '../support/user-actions';
+import { chooseOption, pressButton } from '../support/user-actions';
 
 const url = '/settings/backup';
 
 async function createBackupText(options) {
   const app = await renderApp({ url, ...options });
-  await press('Back up now');
+  await pressButton('Back up now');
   screen.unmount();
   return app.services.files.sharedFiles[0].text;
 }
 
 async function pickBackup({ services }, text) {
   services.files.pickedFile = buildPickedFile(text);
-  await press('Choose a backup file');
+  await pressButton('Choose a backup file');
 }
 
 test('Settings shows when a backup was last made', async () => {
   await renderApp({ url });
-  await press('Back up now');
-  await press('Yes, it is saved');
+  await pressButton('Back up now');
+  await pressButton('Yes, it is saved');
 
   expect(screen.getByText('Last backup today')).toBeOnTheScreen();
 });
 
 test('a backup that the user did not save is not recorded as made', async () => {
   await renderApp({ url });
-  await press('Back up now');
-  await press('No');
+  await pressButton('Back up now');
+  await pressButton('No');
 
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
 });
@@ -38,7 +38,7 @@ test('a backup that the user did not save is not recorded as made', async () => 
 test('a failed backup is not recorded as made', async () => {
   const { services } = await renderApp({ url });
   services.files.failsWrites = true;
-  await press('Back up now');
+  await pressButton('Back up now');
 
   expect(screen.getByText('Backup not made')).toBeOnTheScreen();
   expect(screen.getByText('No backup yet')).toBeOnTheScreen();
@@ -57,9 +57,9 @@ test('Jobs does not prompt for a backup of recent changes', async () => {
 test('a restore on first run brings back every job, beyond the free limit', async () => {
   const text = await createBackupText({ jobs: buildJobs(5) });
   const app = await renderApp({ business: null });
-  await press('Restore a backup');
+  await pressButton('Restore a backup');
   await pickBackup(app, text);
-  await press('Restore this backup');
+  await pressButton('Restore this backup');
 
   expect(screen.getByRole('radio', { name: 'All, 5' })).toBeOnTheScreen();
 });
@@ -87,7 +87,7 @@ test('the user chooses between differing business profiles', async () => {
   const app = await renderApp({ url });
   await pickBackup(app, text);
   await chooseOption('The backup’s');
-  await press('Restore this backup');
+  await pressButton('Restore this backup');
 
   expect((await app.readDatabase()).business.name).toBe('Northside Heating');
 });
@@ -102,7 +102,7 @@ test('a restore schedules reminders and indexes jobs', async () => {
     configure: ({ notifications }) => (notifications.permission = 'granted'),
   });
   await pickBackup(app, text);
-  await press('Restore this backup');
+  await pressButton('Restore this backup');
 
   expect([...app.services.notifications.scheduled.keys()]).toEqual(['reminder-1']);
   expect([...app.services.systemSearch.records.keys()]).toEqual(['/jobs/job-1']);
@@ -129,10 +129,10 @@ test('the recovery screen can restore a corrupt job from a backup', async () => 
     jobs: buildJobs(2),
     configure: ({ storage }) => storage.values.set('quotewright/jobs/job-1', '{'),
   });
-  await press('Restore a backup');
-  await press('Set aside and continue');
+  await pressButton('Restore a backup');
+  await pressButton('Set aside and continue');
   await pickBackup(app, text);
-  await press('Restore this backup');
+  await pressButton('Restore this backup');
 
   expect(screen.getByRole('radio', { name: 'All, 2' })).toBeOnTheScreen();
 });

@@ -3,11 +3,11 @@ import { screen } from 'expo-router/testing-library';
 import { buildJobs } from '../support/builders';
 import { GERMAN_LOCALE } from '../support/locales';
 import { renderApp } from '../support/render-app';
-import { getInput, press, typeText } from '../support/user-actions';
+import { getInput, pressButton, typeText } from '../support/user-actions';
 
 test('the calculator prices a cost with the default margin and tax', async () => {
   await renderApp();
-  await press('Price calculator');
+  await pressButton('Price calculator');
   typeText('What the job costs you', '1000');
 
   expect(screen.getByLabelText('Suggested price, £1,333.33')).toBeOnTheScreen();
@@ -26,7 +26,7 @@ test('a link’s decimal point is a decimal point on a decimal-comma phone', asy
 
 test('"Start a job from this" carries the figures into the editor', async () => {
   await renderApp({ url: '/price?cost=101&margin=30&tax=20' });
-  await press('Start a job from this');
+  await pressButton('Start a job from this');
 
   expect(getInput('Client total')).toHaveDisplayValue('173.15');
 });

@@ -18,7 +18,8 @@ import {
   chooseOption,
   getInput,
   openTab,
-  press,
+  pressButton,
+  pressControl,
   typeText,
   waitUntilIdle,
 } from '../support/user-actions';
@@ -26,7 +27,7 @@ import {
 test('check 1: setup leads to the empty Jobs list with 0 of 3 editable', async () => {
   await renderApp({ business: null });
   typeText('Business name', 'Northside Plumbing');
-  await press('Save and start');
+  await pressButton('Save and start');
 
   expect(screen.getByText('Price your first job')).toBeOnTheScreen();
   expect(screen.getByText('0 of 3 editable')).toBeOnTheScreen();
@@ -34,7 +35,7 @@ test('check 1: setup leads to the empty Jobs list with 0 of 3 editable', async (
 
 test('check 2: a cost of 1,000.00 at a 25 % margin suggests 1,333.33', async () => {
   await renderApp({ business: buildBusinessProfile({ defaultMarginPct: 10 }) });
-  await press('New job');
+  await pressButton('New job');
   await enterWashroomEstimate();
 
   expect(screen.getByLabelText('Estimated cost, £1,000.00')).toBeOnTheScreen();
@@ -54,7 +55,7 @@ test('check 4: a margin of 100 % shows the range error and saves nothing', async
   const app = await renderApp({ url: '/jobs/new' });
   await enterJobDetails();
   typeText('Target margin', '100');
-  await press('Save job');
+  await pressButton('Save job');
 
   expect(screen.getByText('Margin must be between 0 and 95 %')).toBeOnTheScreen();
   expect((await app.readDatabase()).jobs).toEqual({});
@@ -62,9 +63,9 @@ test('check 4: a margin of 100 % shows the range error and saves nothing', async
 
 test('check 5: sharing a quote opens the share sheet with its PDF', async () => {
   const { services } = await renderApp({ jobs: [buildJob()], url: '/jobs/job-1' });
-  await press('Quote');
-  await press('Share');
-  await press('I understand');
+  await pressButton('Quote');
+  await pressButton('Share');
+  await pressButton('I understand');
 
   const [{ html }] = services.printer.createdPdfs;
   for (const text of [
@@ -84,17 +85,17 @@ test('check 5: sharing a quote opens the share sheet with its PDF', async () => 
 
 test('check 6: a fourth free job opens the paywall until one job is deleted', async () => {
   const app = await renderApp({ jobs: buildJobs(3) });
-  await press('New job');
+  await pressButton('New job');
   expect(screen.getByText(/using all 3 free jobs/)).toBeOnTheScreen();
   expect(Object.keys((await app.readDatabase()).jobs)).toHaveLength(3);
 
-  await press('Close');
-  await press(/^Job 1,/);
-  await press('Delete job');
-  await press('Delete job');
-  await press('New job');
+  await pressButton('Close');
+  await pressButton(/^Job 1,/);
+  await pressButton('Delete job');
+  await pressButton('Delete job');
+  await pressButton('New job');
   await enterJobDetails();
-  await press('Save job');
+  await pressButton('Save job');
   expect(screen.getByText('Quote Q-0004')).toBeOnTheScreen();
 });
 
@@ -116,9 +117,9 @@ test('check 8: actuals of 950 give a profit of 383.33 and a labour variance of +
     isPro: true,
     url: '/jobs/job-1',
   });
-  await press('Record actuals');
+  await pressButton('Record actuals');
   await addCost('Record a cost', { Hours: '12' });
-  await press('Record a cost');
+  await pressButton('Record a cost');
   await chooseOption('Material');
   await submitCost({ 'Cost each': '350' });
 
@@ -144,11 +145,11 @@ test('check 9: after Pro expires, the 2 oldest of 5 jobs are locked and all 5 ex
     true,
   ]);
 
-  await press('Export all jobs');
+  await pressButton('Export all jobs');
   expect(services.files.sharedFiles[0].text.match(/Q-000\d/g)).toHaveLength(5);
 
-  await press(/^Job 1,/);
-  await press('View estimate');
+  await pressButton(/^Job 1,/);
+  await pressButton('View estimate');
   expect(screen.queryByRole('button', { name: 'Save job' })).toBeNull();
 });
 
@@ -159,9 +160,9 @@ test('check 10: with notifications denied, a reminder is saved and the banner sh
     url: '/jobs/job-1',
     configure: ({ notifications }) => (notifications.permission = 'denied'),
   });
-  await press(/^Reminder, /);
+  await pressButton(/^Reminder, /);
   await chooseOption('Tomorrow');
-  await press(/^Remind me/);
+  await pressButton(/^Remind me/);
 
   expect((await app.readDatabase()).jobs['job-1'].reminders).toMatchObject([
     { fireAt: new Date(2027, 0, 11, 9).toISOString(), done: false },
@@ -185,10 +186,10 @@ test('check 12: with analytics off, creating a job sends no event', async () => 
   const { services } = await renderApp();
   await openTab('Settings');
   const earlierEvents = [...services.analytics.events];
-  await press(/^Share usage counts/, 'switch');
-  await press('New job');
+  await pressControl('switch', /^Share usage counts/);
+  await pressButton('New job');
   await enterJobDetails();
-  await press('Save job');
+  await pressButton('Save job');
 
   expect(screen.getByText('Quote Q-0001')).toBeOnTheScreen();
   expect(earlierEvents).not.toEqual([]);

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { buildClient, buildJob, buildSentJob } from '../support/builders';
 import { renderApp } from '../support/render-app';
-import { press, typeText } from '../support/user-actions';
+import { pressButton, typeText } from '../support/user-actions';
 
 const DENTAL = buildClient({ id: 'client-2', name: 'Elm Road Dental' });
 
@@ -32,24 +32,24 @@ test('a client’s page lists only their jobs', async () => {
 
 test('a renamed client is renamed in the system search index', async () => {
   const { services } = await renderApp({ jobs: [buildJob()], url: '/clients/client-1' });
-  await press('Edit client');
+  await pressButton('Edit client');
   typeText('Client name', 'Quay Café');
-  await press('Save client');
+  await pressButton('Save client');
 
   expect(services.systemSearch.records.get('/jobs/job-1').title).toContain('Quay Café');
 });
 
 test('"New job for this client" fills in the client', async () => {
   await renderApp({ clients: [DENTAL], url: '/clients/client-2' });
-  await press('New job for this client');
+  await pressButton('New job for this client');
 
   expect(screen.getByRole('button', { name: 'Client, Elm Road Dental' })).toBeOnTheScreen();
 });
 
 test('a client without jobs can be deleted', async () => {
   const app = await renderApp({ clients: [DENTAL], url: '/clients/client-2' });
-  await press('Delete client');
-  await press('Delete client');
+  await pressButton('Delete client');
+  await pressButton('Delete client');
 
   expect((await app.readDatabase()).clients).toEqual({});
 });

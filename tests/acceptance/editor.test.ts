@@ -8,7 +8,7 @@ import {
   doubleTap,
   getInput,
   getPreviewHtml,
-  press,
+  pressButton,
   typeText,
   waitUntilIdle,
 } from '../support/user-actions';
@@ -19,14 +19,14 @@ test('saving a new job opens its quote', async () => {
   await renderApp({ url: '/jobs/new' });
   await enterJobDetails();
   await enterWashroomEstimate();
-  await press('Save job');
+  await pressButton('Save job');
 
   expect(getPreviewHtml()).toContain('£1,600.00');
 });
 
 test('a job without a title or client is refused at those fields', async () => {
   await renderApp({ url: '/jobs/new' });
-  await press('Save job');
+  await pressButton('Save job');
 
   expect(screen.getByText('Give the job a title')).toBeOnTheScreen();
   expect(screen.getByText('Enter the client’s name')).toBeOnTheScreen();
@@ -43,27 +43,27 @@ test('a title over the limit is refused as it is typed, and is not cut', async (
 test('choosing an existing client creates no second client', async () => {
   const app = await renderApp({ clients: [buildClient()], url: '/jobs/new' });
   typeText('Job title', 'Outside tap');
-  await press(/^Client, /);
-  await press(/^Harbour Bakery/);
-  await press('Save job');
+  await pressButton(/^Client, /);
+  await pressButton(/^Harbour Bakery/);
+  await pressButton('Save job');
 
   expect(Object.keys((await app.readDatabase()).clients)).toEqual(['client-1']);
 });
 
 test('changing the client drops the previous client’s contact', async () => {
   await renderApp(EDITOR);
-  await press(/^Client, /);
-  await press('Harbour Bakery, Change client');
+  await pressButton(/^Client, /);
+  await pressButton('Harbour Bakery, Change client');
 
   expect(getInput('Contact')).toHaveDisplayValue('');
 });
 
 test('a deadline preset sets the deadline', async () => {
   const app = await renderApp(EDITOR);
-  await press(/^Deadline, /);
+  await pressButton(/^Deadline, /);
   await chooseOption('In 2 weeks');
-  await press(/^Set for/);
-  await press('Save job');
+  await pressButton(/^Set for/);
+  await pressButton('Save job');
 
   expect((await app.readDatabase()).jobs['job-1'].deadline).toBe('2027-01-24');
 });
@@ -71,10 +71,10 @@ test('a deadline preset sets the deadline', async () => {
 test('the job’s own terms reach the quote', async () => {
   await renderApp({ url: '/jobs/new' });
   await enterJobDetails();
-  await press(/^Terms, /);
+  await pressButton(/^Terms, /);
   typeText('Terms', 'Half up front.');
-  await press('Done');
-  await press('Save job');
+  await pressButton('Done');
+  await pressButton('Save job');
 
   expect(getPreviewHtml()).toContain('Half up front.');
 });
@@ -97,7 +97,7 @@ test('a typed price stays when the margin changes', async () => {
 test('"Use suggested price" returns to the suggestion', async () => {
   await renderApp(EDITOR);
   typeText('Your price', '1300');
-  await press('Use suggested price');
+  await pressButton('Use suggested price');
 
   expect(getInput('Your price')).toHaveDisplayValue('1333.33');
 });
@@ -158,7 +158,7 @@ test('a failed write keeps the editor open with its values', async () => {
   const { services } = await renderApp(EDITOR);
   services.storage.failsWrites = true;
   typeText('Job title', 'New title');
-  await press('Save job');
+  await pressButton('Save job');
 
   expect(screen.getByText('Job not saved')).toBeOnTheScreen();
   expect(getInput('Job title')).toHaveDisplayValue('New title');
@@ -174,7 +174,7 @@ test('a double tap on Save creates one job', async () => {
 
 test('closing an unchanged editor does not ask', async () => {
   const app = await renderApp(EDITOR);
-  await press('Close');
+  await pressButton('Close');
 
   expect(app.getPathname()).toBe('/');
 });
@@ -182,8 +182,8 @@ test('closing an unchanged editor does not ask', async () => {
 test('declining to discard keeps the changes in the editor', async () => {
   await renderApp(EDITOR);
   typeText('Job title', 'New title');
-  await press('Close');
-  await press('Keep editing');
+  await pressButton('Close');
+  await pressButton('Keep editing');
 
   expect(getInput('Job title')).toHaveDisplayValue('New title');
 });
@@ -191,8 +191,8 @@ test('declining to discard keeps the changes in the editor', async () => {
 test('discarding leaves the job as it was', async () => {
   await renderApp(EDITOR);
   typeText('Job title', 'New title');
-  await press('Close');
-  await press('Discard');
+  await pressButton('Close');
+  await pressButton('Discard');
 
   expect(screen.getByText('Refit staff washroom')).toBeOnTheScreen();
 });
@@ -200,14 +200,14 @@ test('discarding leaves the job as it was', async () => {
 test('the list shows an edit after saving', async () => {
   await renderApp(EDITOR);
   typeText('Job title', 'New title');
-  await press('Save job');
+  await pressButton('Save job');
 
   expect(screen.getByRole('button', { name: /^New title, / })).toBeOnTheScreen();
 });
 
 test('a dismissed tip stays dismissed after a restart', async () => {
   const app = await renderApp({ url: '/jobs/new' });
-  await press('Dismiss tip');
+  await pressButton('Dismiss tip');
   await app.restart('/jobs/new');
 
   expect(screen.queryByText(/suggested price follows/)).toBeNull();
@@ -229,10 +229,10 @@ test('saving over a change from another screen asks first', async () => {
   const { services } = await renderApp(EDITOR);
   act(() => services.systemSearch.sendRequest('/jobs/job-1'));
   await waitUntilIdle();
-  await press(/^Deadline, /);
-  await press(/^Set for/);
-  await press('Back');
-  await press('Save job');
+  await pressButton(/^Deadline, /);
+  await pressButton(/^Set for/);
+  await pressButton('Back');
+  await pressButton('Save job');
 
   expect(screen.getByText('Replace the newer changes?')).toBeOnTheScreen();
 });
@@ -242,7 +242,7 @@ test('saving a new job after Pro has lapsed opens the paywall with the number to
   await enterJobDetails();
   app.services.billing.expireSubscription();
   await app.returnToForeground();
-  await press('Save job');
+  await pressButton('Save job');
 
   expect(screen.getByText(/delete 3 to free a slot/)).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { buildCostLine, buildJob, buildSentJob } from '../support/builders';
 import { buildCompletedJob } from '../support/completed-job';
 import { renderApp } from '../support/render-app';
-import { chooseOption, getInput, getPreviewHtml, press } from '../support/user-actions';
+import { chooseOption, getInput, getPreviewHtml, pressButton } from '../support/user-actions';
 
 const NOVEMBER = '2026-11-15T12:00:00.000Z';
 
@@ -53,8 +53,8 @@ test('the period narrows the figures', async () => {
     buildCompletedJob(),
     buildCompletedJob({ id: 'earlier', completedAt: NOVEMBER }),
   ]);
-  await press('Period, All time');
-  await press('This month');
+  await pressButton('Period, All time');
+  await pressButton('This month');
 
   expect(screen.getByLabelText('Revenue, £1,333.33')).toBeOnTheScreen();
 });
@@ -74,14 +74,14 @@ test('the chart pages back to earlier months', async () => {
     buildCompletedJob(),
     buildCompletedJob({ id: 'earlier', completedAt: '2026-03-15T12:00:00.000Z' }),
   ]);
-  await press('Earlier months');
+  await pressButton('Earlier months');
 
   expect(screen.getByRole('radio', { name: /^March 2026/ })).toBeOnTheScreen();
 });
 
 test('a job that ran over opens from Insights', async () => {
   const app = await renderInsights([buildCompletedJob()]);
-  await press(/^Refit staff washroom, Q-0001/);
+  await pressButton(/^Refit staff washroom, Q-0001/);
 
   expect(app.getPathname()).toBe('/jobs/job-1');
 });
@@ -91,8 +91,8 @@ test('a job left out of the profit links to its actuals', async () => {
     buildCompletedJob(),
     buildSentJob({ id: 'bare', title: 'Bare', status: 'completed' }),
   ]);
-  await press('Jobs without actuals');
-  await press(/^Bare, /);
+  await pressButton('Jobs without actuals');
+  await pressButton(/^Bare, /);
 
   expect(app.getPathname()).toBe('/jobs/bare/actuals');
 });
@@ -117,7 +117,7 @@ test('an allowance is offered once per kind', async () => {
     isPro: true,
     url: '/jobs/job-1/edit',
   });
-  await press('Add a £90.00 allowance');
+  await pressButton('Add a £90.00 allowance');
 
   expect(screen.getByLabelText('Estimated cost, £1,090.00')).toBeOnTheScreen();
   expect(screen.queryByText(/Labour ran/)).toBeNull();
@@ -129,8 +129,8 @@ test('the client never sees an allowance', async () => {
     isPro: true,
     url: '/jobs/job-1/edit',
   });
-  await press('Add a £90.00 allowance');
-  await press('Save job');
+  await pressButton('Add a £90.00 allowance');
+  await pressButton('Save job');
   await app.restart('/jobs/job-1/quote');
 
   expect(getPreviewHtml()).not.toContain('allowance');

@@ -2,7 +2,13 @@ import { screen } from 'expo-router/testing-library';
 
 import { buildClient, buildJob, buildJobs, buildSentJob } from '../support/builders';
 import { renderApp } from '../support/render-app';
-import { advanceTime, chooseOption, press, typeText, waitUntilIdle } from '../support/user-actions';
+import {
+  advanceTime,
+  chooseOption,
+  pressButton,
+  typeText,
+  waitUntilIdle,
+} from '../support/user-actions';
 
 function getJobTitles() {
   const rows = screen.queryAllByRole('button', { name: /, £[\d,.]+, / });
@@ -71,7 +77,7 @@ test('a status chip shows its count and filters the list', async () => {
 test('a filter with no jobs offers every status', async () => {
   await renderApp(DRAFT_AND_SENT);
   await chooseOption('Completed, 0');
-  await press('Show every status');
+  await pressButton('Show every status');
 
   expect(getJobTitles()).toHaveLength(2);
 });
@@ -92,7 +98,7 @@ test.each(['q-0001', 'BASIN', 'bakery refit', 'cafe'])(
 test('a search with no match offers all jobs', async () => {
   await renderApp(DRAFT_AND_SENT);
   await searchFor('zzz');
-  await press('Show all jobs');
+  await pressButton('Show all jobs');
 
   expect(getJobTitles()).toHaveLength(2);
 });

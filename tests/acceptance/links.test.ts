@@ -4,7 +4,13 @@ import { Linking } from 'react-native';
 import { buildJob, buildJobs } from '../support/builders';
 import { enterJobDetails } from '../support/editor-actions';
 import { renderApp } from '../support/render-app';
-import { advanceTime, getInput, press, typeText, waitUntilIdle } from '../support/user-actions';
+import {
+  advanceTime,
+  getInput,
+  pressButton,
+  typeText,
+  waitUntilIdle,
+} from '../support/user-actions';
 
 const jobs = [buildJob()];
 
@@ -46,7 +52,7 @@ test.each(REQUESTS)('the link %s changes no job, client or counter', async (url)
 
 test('Back from a linked screen leads to Jobs', async () => {
   const app = await renderApp({ jobs, url: '/jobs/job-1' });
-  await press('Back');
+  await pressButton('Back');
 
   expect(app.getPathname()).toBe('/');
 });
@@ -54,7 +60,7 @@ test('Back from a linked screen leads to Jobs', async () => {
 test('a link waits for first-run setup', async () => {
   await renderApp({ business: null, url: '/price?cost=1000&margin=25' });
   typeText('Business name', 'Northside Plumbing');
-  await press('Save and start');
+  await pressButton('Save and start');
 
   expect(screen.getByLabelText('Suggested price, £1,333.33')).toBeOnTheScreen();
 });
@@ -63,7 +69,7 @@ test('a system request waits for first-run setup', async () => {
   const app = await renderApp({ business: null });
   await sendRequest(app, '/price');
   typeText('Business name', 'Northside Plumbing');
-  await press('Save and start');
+  await pressButton('Save and start');
 
   expect(app.getPathname()).toBe('/price');
 });
@@ -73,14 +79,14 @@ test('a link that arrives during first-run setup opens after it', async () => {
   const [, handleUrl] = Linking.addEventListener.mock.calls.at(-1);
   act(() => handleUrl({ url: 'quotewright://price' }));
   typeText('Business name', 'Northside Plumbing');
-  await press('Save and start');
+  await pressButton('Save and start');
 
   expect(app.getPathname()).toBe('/price');
 });
 
 test('a request closes an open sheet', async () => {
   const app = await renderApp({ jobs, url: '/jobs/job-1' });
-  await press(/^Notes, /);
+  await pressButton(/^Notes, /);
   await sendRequest(app, '/price');
 
   expect(screen.getByRole('button', { name: 'Start a job from this' })).toBeOnTheScreen();
@@ -97,7 +103,7 @@ test('a request does not discard an open estimate', async () => {
   const app = await renderApp({ jobs, url: '/jobs/new' });
   typeText('Job title', 'Fix leaking tap');
   await sendRequest(app, '/jobs/job-1');
-  await press('Back');
+  await pressButton('Back');
 
   expect(getInput('Job title')).toHaveDisplayValue('Fix leaking tap');
 });
@@ -136,7 +142,7 @@ test('an indexing failure does not fail a save', async () => {
     configure: ({ systemSearch }) => (systemSearch.isFailing = true),
   });
   await enterJobDetails();
-  await press('Save job');
+  await pressButton('Save job');
 
   expect(screen.getByText('Quote Q-0001')).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { buildJobs } from '../support/builders';
 import { enterJobDetails } from '../support/editor-actions';
 import { renderApp } from '../support/render-app';
-import { press } from '../support/user-actions';
+import { pressButton } from '../support/user-actions';
 
 const FOUR_JOBS = { jobs: buildJobs(4), prefs: { isDisclaimerAcknowledged: true } };
 
@@ -30,23 +30,23 @@ test('a link to a locked job’s actuals is read-only', async () => {
 
 test('a locked job’s quote can be shared', async () => {
   const { services } = await renderApp({ ...FOUR_JOBS, url: '/jobs/job-1/quote' });
-  await press('Share');
+  await pressButton('Share');
 
   expect(services.files.sharedFiles).toHaveLength(1);
 });
 
 test('a locked job can be deleted', async () => {
   const app = await renderApp({ ...FOUR_JOBS, url: '/jobs/job-1' });
-  await press('Delete job');
-  await press('Delete job');
+  await pressButton('Delete job');
+  await pressButton('Delete job');
 
   expect((await app.readDatabase()).jobs['job-1']).toBeUndefined();
 });
 
 test('deleting a newer job unlocks the oldest', async () => {
   await renderApp({ ...FOUR_JOBS, url: '/jobs/job-4' });
-  await press('Delete job');
-  await press('Delete job');
+  await pressButton('Delete job');
+  await pressButton('Delete job');
 
   expect(
     screen.getByRole('button', { name: 'Job 1, Harbour Bakery, £1,600.00, Draft' }),
@@ -55,7 +55,7 @@ test('deleting a newer job unlocks the oldest', async () => {
 
 test('duplicating at the free limit opens the paywall', async () => {
   await renderApp({ jobs: buildJobs(3), url: '/jobs/job-3' });
-  await press('Duplicate job');
+  await pressButton('Duplicate job');
 
   expect(screen.getByText(/using all 3 free jobs/)).toBeOnTheScreen();
 });
@@ -63,7 +63,7 @@ test('duplicating at the free limit opens the paywall', async () => {
 test('saving the third free job opens its quote and not the paywall', async () => {
   await renderApp({ jobs: buildJobs(2), url: '/jobs/new' });
   await enterJobDetails();
-  await press('Save job');
+  await pressButton('Save job');
 
   expect(screen.getByText('Quote Q-0003')).toBeOnTheScreen();
 });

@@ -2,7 +2,13 @@ import { screen } from 'expo-router/testing-library';
 
 import { buildJob, buildJobs, buildSentJob } from '../support/builders';
 import { renderApp } from '../support/render-app';
-import { advanceTime, doubleTap, getInput, press, waitUntilIdle } from '../support/user-actions';
+import {
+  advanceTime,
+  doubleTap,
+  getInput,
+  pressButton,
+  waitUntilIdle,
+} from '../support/user-actions';
 
 function renderPaywall(outcome = 'succeed') {
   return renderApp({ url: '/paywall', configure: ({ billing }) => (billing.outcome = outcome) });
@@ -21,7 +27,7 @@ test('a slow offer shows that the price is loading', async () => {
 test('a failed offer can be loaded again', async () => {
   const { services } = await renderPaywall('unreachable');
   services.billing.outcome = 'succeed';
-  await press('Try again');
+  await pressButton('Try again');
 
   expect(screen.getByRole('button', { name: /^Get Pro/ })).toBeOnTheScreen();
 });
@@ -36,7 +42,7 @@ test('without store billing, the paywall says that purchases are unavailable', a
 test('a slow purchase disables both buttons', async () => {
   const { services } = await renderPaywall();
   services.billing.outcome = 'slow';
-  await press(/^Get Pro/);
+  await pressButton(/^Get Pro/);
 
   expect(screen.getByRole('button', { name: /^Get Pro/ })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Restore purchases' })).toBeDisabled();
@@ -50,7 +56,7 @@ test.each([
   async (outcome, message) => {
     const app = await renderPaywall();
     app.services.billing.outcome = outcome;
-    await press(/^Get Pro/);
+    await pressButton(/^Get Pro/);
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect((await app.readDatabase()).entitlement.isPro).toBe(false);
@@ -66,11 +72,11 @@ test('a double tap on the purchase button buys once', async () => {
 
 test('a purchase that ends after the paywall was closed does not navigate', async () => {
   const app = await renderApp({ url: '/settings' });
-  await press(/^Subscription/);
+  await pressButton(/^Subscription/);
   app.services.billing.outcome = 'slow';
-  await press(/^Get Pro/);
-  await press('Close');
-  await press(/^Defaults/);
+  await pressButton(/^Get Pro/);
+  await pressButton('Close');
+  await pressButton(/^Defaults/);
   await advanceTime(5000);
 
   expect(app.getPathname()).toBe('/settings/defaults');
@@ -78,7 +84,7 @@ test('a purchase that ends after the paywall was closed does not navigate', asyn
 
 test('restoring without a subscription says there is nothing to restore', async () => {
   await renderPaywall();
-  await press('Restore purchases');
+  await pressButton('Restore purchases');
 
   expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
 });
@@ -86,23 +92,23 @@ test('restoring without a subscription says there is nothing to restore', async 
 test('restoring from Settings activates Pro', async () => {
   const { services } = await renderApp({ url: '/settings' });
   services.billing.activateSubscription();
-  await press('Restore purchases');
+  await pressButton('Restore purchases');
 
   expect(screen.getByText('Active until 9 February 2027')).toBeOnTheScreen();
 });
 
 test('a purchase at the free limit continues into the editor', async () => {
   await renderApp({ jobs: buildJobs(3) });
-  await press('New job');
-  await press(/^Get Pro/);
+  await pressButton('New job');
+  await pressButton(/^Get Pro/);
 
   expect(getInput('Job title')).toBeOnTheScreen();
 });
 
 test('a purchase from the reminder row continues into the reminder sheet', async () => {
   await renderApp({ jobs: [buildSentJob()], url: '/jobs/job-1' });
-  await press(/^Reminder, /);
-  await press(/^Get Pro/);
+  await pressButton(/^Reminder, /);
+  await pressButton(/^Get Pro/);
   await waitUntilIdle();
 
   expect(screen.getByRole('button', { name: /^Remind me/ })).toBeOnTheScreen();
@@ -110,16 +116,16 @@ test('a purchase from the reminder row continues into the reminder sheet', async
 
 test('a purchase from the export row continues into the export', async () => {
   const { services } = await renderApp({ jobs: [buildJob()], url: '/settings' });
-  await press(/^Export jobs as CSV/);
-  await press(/^Get Pro/);
+  await pressButton(/^Export jobs as CSV/);
+  await pressButton(/^Get Pro/);
 
   expect(services.files.sharedFiles).toMatchObject([{ type: 'csv' }]);
 });
 
 test('closing the paywall exports nothing', async () => {
   const { services } = await renderApp({ jobs: [buildJob()], url: '/settings' });
-  await press(/^Export jobs as CSV/);
-  await press('Close');
+  await pressButton(/^Export jobs as CSV/);
+  await pressButton('Close');
 
   expect(services.files.sharedFiles).toEqual([]);
 });

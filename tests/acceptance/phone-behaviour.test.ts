@@ -3,7 +3,7 @@ import { AccessibilityInfo, BackHandler, Dimensions, Keyboard } from 'react-nati
 
 import { buildJob } from '../support/builders';
 import { renderApp } from '../support/render-app';
-import { getInput, press, typeText, waitUntilIdle } from '../support/user-actions';
+import { getInput, pressButton, typeText, waitUntilIdle } from '../support/user-actions';
 
 const EDITOR = { jobs: [buildJob()], url: '/jobs/job-1/edit' };
 const DEFAULT_WINDOW = Dimensions.get('window');
@@ -33,7 +33,7 @@ function isInsideScrollView(element) {
 
 test('hardware Back closes an open sheet before the screen', async () => {
   await renderApp(EDITOR);
-  await press('Add material');
+  await pressButton('Add material');
   await pressHardwareBack();
 
   expect(screen.queryByText('Add a cost')).toBeNull();
@@ -50,7 +50,7 @@ test('hardware Back asks before discarding a changed form', async () => {
 
 test('hardware Back cancels a dialog', async () => {
   const app = await renderApp({ jobs: [buildJob()], url: '/jobs/job-1' });
-  await press('Delete job');
+  await pressButton('Delete job');
   await pressHardwareBack();
 
   expect(screen.queryByText('Delete Q-0001?')).toBeNull();
@@ -59,7 +59,7 @@ test('hardware Back cancels a dialog', async () => {
 
 test('the screen behind a sheet is hidden from a screen reader', async () => {
   await renderApp(EDITOR);
-  await press('Add material');
+  await pressButton('Add material');
 
   expect(screen.queryByRole('button', { name: 'Save job' })).toBeNull();
 });
@@ -67,7 +67,7 @@ test('the screen behind a sheet is hidden from a screen reader', async () => {
 test('the keyboard is dismissed before a sheet opens', async () => {
   await renderApp(EDITOR);
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
-  await press('Add material');
+  await pressButton('Add material');
 
   expect(dismissKeyboard).toHaveBeenCalled();
 });
@@ -92,7 +92,7 @@ test('a field error is announced', async () => {
 test('a toast is announced', async () => {
   const { services } = await renderApp(EDITOR);
   services.storage.failsWrites = true;
-  await press('Save job');
+  await pressButton('Save job');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     expect.stringMatching(/^Job not saved/),
@@ -101,7 +101,7 @@ test('a toast is announced', async () => {
 
 test('saving a job plays the success haptic', async () => {
   const { services } = await renderApp(EDITOR);
-  await press('Save job');
+  await pressButton('Save job');
 
   expect(services.haptics.playedFeedback).toEqual(['success']);
 });

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { buildJob, buildJobs } from '../support/builders';
 import { renderApp } from '../support/render-app';
-import { advanceTime, press } from '../support/user-actions';
+import { advanceTime, pressButton } from '../support/user-actions';
 
 function renderWithJobValue(value) {
   return renderApp({
@@ -13,7 +13,7 @@ function renderWithJobValue(value) {
 
 test('after a failed read, Try again restarts the app', async () => {
   const { services } = await renderApp({ configure: ({ storage }) => (storage.failsReads = true) });
-  await press('Try again');
+  await pressButton('Try again');
 
   expect(services.application.reloadApp).toHaveBeenCalled();
 });
@@ -36,15 +36,15 @@ test('data from a newer version asks for an update and cannot be set aside', asy
 
 test('the user can continue past a corrupt job', async () => {
   await renderWithJobValue('{');
-  await press('Continue with the rest');
-  await press('Set aside and continue');
+  await pressButton('Continue with the rest');
+  await pressButton('Set aside and continue');
 
   expect(screen.getByRole('button', { name: /^Job 2,/ })).toBeOnTheScreen();
 });
 
 test('the readable records can be shared as a backup without any write', async () => {
   const { services } = await renderWithJobValue('{');
-  await press('Back up what is readable');
+  await pressButton('Back up what is readable');
 
   expect(services.files.sharedFiles[0].text).toContain('"title":"Job 2"');
   expect(services.storage.writtenKeys).toEqual([]);
@@ -63,7 +63,7 @@ test('a screen that throws shows its error state, and Go back leaves it', async 
   });
   expect(screen.getByText('This screen could not open')).toBeOnTheScreen();
 
-  await press('Go back');
+  await pressButton('Go back');
 
   expect(app.getPathname()).toBe('/');
 });

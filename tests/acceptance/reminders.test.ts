@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildSentJob } from '../support/builders';
 import { renderApp } from '../support/render-app';
-import { chooseOption, press, waitUntilIdle } from '../support/user-actions';
+import { chooseOption, pressButton, waitUntilIdle } from '../support/user-actions';
 
 const url = '/jobs/job-1';
 
@@ -31,7 +31,7 @@ const YESTERDAY = new Date(2027, 0, 9, 9);
 
 test('permission is not requested before the first reminder', async () => {
   const { services } = await renderApp({ jobs: [buildSentJob()], isPro: true, url });
-  await press(/^Reminder, /);
+  await pressButton(/^Reminder, /);
 
   expect(services.notifications.promptCount).toBe(0);
 });
@@ -42,25 +42,25 @@ test.each([
   ['In a week', 17],
 ])('"%s" schedules a notification for 09:00 on January %i', async (preset, day) => {
   const { services } = await renderApp({ jobs: [buildSentJob()], isPro: true, url });
-  await press(/^Reminder, /);
+  await pressButton(/^Reminder, /);
   await chooseOption(preset);
-  await press(/^Remind me/);
+  await pressButton(/^Remind me/);
 
   expect(getScheduledTimes(services)).toEqual([new Date(2027, 0, day, 9)]);
 });
 
 test('editing a reminder moves its notification', async () => {
   const { services } = await renderWithReminder(TUESDAY);
-  await press(/^Reminder, /);
+  await pressButton(/^Reminder, /);
   fireEvent(screen.getByLabelText('Reminder time'), 'change', new Date(2027, 0, 12, 16, 30));
-  await press(/^Remind me/);
+  await pressButton(/^Remind me/);
 
   expect(getScheduledTimes(services)).toEqual([new Date(2027, 0, 12, 16, 30)]);
 });
 
 test('a time in the past is refused', async () => {
   await renderWithReminder(TUESDAY);
-  await press(/^Reminder, /);
+  await pressButton(/^Reminder, /);
   fireEvent(screen.getByLabelText('Reminder date'), 'change', YESTERDAY);
 
   expect(screen.getByText('Choose a time in the future')).toBeOnTheScreen();
@@ -69,16 +69,16 @@ test('a time in the past is refused', async () => {
 test.each(['Mark as done', 'Delete'])('"%s" cancels the notification', async (buttonName) => {
   const { services } = await renderWithReminder(TUESDAY);
   expect(getScheduledTimes(services)).toEqual([TUESDAY]);
-  await press(/^Reminder, /);
-  await press(buttonName);
+  await pressButton(/^Reminder, /);
+  await pressButton(buttonName);
 
   expect(getScheduledTimes(services)).toEqual([]);
 });
 
 test('deleting a job cancels its notification', async () => {
   const { services } = await renderWithReminder(TUESDAY);
-  await press('Delete job');
-  await press('Delete job');
+  await pressButton('Delete job');
+  await pressButton('Delete job');
 
   expect(getScheduledTimes(services)).toEqual([]);
 });
@@ -86,8 +86,8 @@ test('deleting a job cancels its notification', async () => {
 test('a failed schedule says so and saves no reminder', async () => {
   const app = await renderApp({ jobs: [buildSentJob()], isPro: true, url });
   app.services.notifications.failsScheduling = true;
-  await press(/^Reminder, /);
-  await press(/^Remind me/);
+  await pressButton(/^Reminder, /);
+  await pressButton(/^Remind me/);
 
   expect(screen.getByText('Reminder not saved')).toBeOnTheScreen();
   expect((await app.readDatabase()).jobs['job-1'].reminders).toEqual([]);
@@ -97,7 +97,7 @@ test('the banner opens the phone’s settings when permission is denied', async 
   const { services } = await renderWithReminder(TUESDAY, {
     configure: ({ notifications }) => (notifications.permission = 'denied'),
   });
-  await press('Turn on notifications');
+  await pressButton('Turn on notifications');
 
   expect(services.application.openSystemSettings).toHaveBeenCalled();
 });
@@ -114,7 +114,7 @@ test('allowing notifications later schedules the saved reminder', async () => {
 
 test('a due reminder shows on Jobs and opens its job', async () => {
   const app = await renderWithReminder(YESTERDAY, { url: '/' });
-  await press('Follow up Harbour Bakery, Q-0001 was sent 6 days ago');
+  await pressButton('Follow up Harbour Bakery, Q-0001 was sent 6 days ago');
 
   expect(app.getPathname()).toBe(url);
 });

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { buildCostLine, buildJob, buildSavedCost } from '../support/builders';
 import { addCost, enterJobDetails } from '../support/editor-actions';
 import { renderApp } from '../support/render-app';
-import { press, typeText } from '../support/user-actions';
+import { pressButton, typeText } from '../support/user-actions';
 
 const url = '/settings/saved-costs';
 const VALVE = buildSavedCost();
@@ -25,24 +25,24 @@ test('a saved job’s cost is suggested on the next job', async () => {
   await renderApp({ url: '/jobs/new' });
   await enterJobDetails();
   await addCost('Add material', { Description: 'Flexi hose', 'Cost each': '4.75' });
-  await press('Save job');
-  await press('Back');
-  await press('New job');
-  await press('Add material');
+  await pressButton('Save job');
+  await pressButton('Back');
+  await pressButton('New job');
+  await pressButton('Add material');
 
   expect(getSuggestions()).toEqual(['Use Flexi hose, £4.75']);
 });
 
 test('the most used cost is suggested first', async () => {
   await renderApp({ savedCosts: [VALVE, PIPE], url: '/jobs/new' });
-  await press('Add material');
+  await pressButton('Add material');
 
   expect(getSuggestions()).toEqual(['Use Copper pipe, £3.79', 'Use Isolation valve, £3.20']);
 });
 
 test('typing narrows the suggestions', async () => {
   await renderApp({ savedCosts: [VALVE, PIPE], url: '/jobs/new' });
-  await press('Add material');
+  await pressButton('Add material');
   typeText('Description', 'valv');
 
   expect(getSuggestions()).toEqual(['Use Isolation valve, £3.20']);
@@ -50,9 +50,9 @@ test('typing narrows the suggestions', async () => {
 
 test('one tap on a suggestion fills the line', async () => {
   await renderApp({ savedCosts: [PIPE], url: '/jobs/new' });
-  await press('Add material');
-  await press(/^Use Copper pipe/);
-  await press('Add £3.79');
+  await pressButton('Add material');
+  await pressButton(/^Use Copper pipe/);
+  await pressButton('Add £3.79');
 
   expect(
     screen.getByRole('button', { name: 'Copper pipe, 1 m at £3.79, £3.79' }),
@@ -72,9 +72,9 @@ test('editing a saved cost changes no job', async () => {
     costLines: [buildCostLine({ description: 'Isolation valve', unitCost: 3.2 })],
   });
   const app = await renderApp({ savedCosts: [VALVE], jobs: [job], url });
-  await press(/^Isolation valve/);
+  await pressButton(/^Isolation valve/);
   typeText('Cost each', '4');
-  await press('Save cost');
+  await pressButton('Save cost');
 
   expect(await app.readDatabase()).toMatchObject({
     savedCosts: { [VALVE.id]: { unitCost: 4 } },
@@ -84,17 +84,17 @@ test('editing a saved cost changes no job', async () => {
 
 test('a saved cost can be deleted', async () => {
   await renderApp({ savedCosts: [VALVE], url });
-  await press(/^Isolation valve/);
-  await press('Delete');
+  await pressButton(/^Isolation valve/);
+  await pressButton('Delete');
 
   expect(screen.getByText('No saved costs yet')).toBeOnTheScreen();
 });
 
 test('Undo restores a deleted saved cost', async () => {
   await renderApp({ savedCosts: [VALVE], url });
-  await press(/^Isolation valve/);
-  await press('Delete');
-  await press('Undo');
+  await pressButton(/^Isolation valve/);
+  await pressButton('Delete');
+  await pressButton('Undo');
 
   expect(screen.getByRole('button', { name: /^Isolation valve/ })).toBeOnTheScreen();
 });

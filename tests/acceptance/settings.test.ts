@@ -4,13 +4,13 @@ import { buildJob, buildJobs } from '../support/builders';
 import { buildPickedFile } from '../support/device-fakes';
 import { enterJobDetails } from '../support/editor-actions';
 import { renderApp } from '../support/render-app';
-import { getInput, getPreviewHtml, press, typeText } from '../support/user-actions';
+import { getInput, getPreviewHtml, pressButton, typeText } from '../support/user-actions';
 
 async function chooseEuros() {
-  await press(/^Currency, /);
+  await pressButton(/^Currency, /);
   typeText('Search currencies', 'euro');
-  await press(/^EUR/);
-  await press('Save changes');
+  await pressButton(/^EUR/);
+  await pressButton('Save changes');
 }
 
 test('Settings shows the disclaimer and the version', async () => {
@@ -23,7 +23,7 @@ test('Settings shows the disclaimer and the version', async () => {
 test('a changed business name reaches a draft’s quote', async () => {
   const app = await renderApp({ jobs: [buildJob()], url: '/settings/business' });
   typeText('Business name', 'Northside Heating');
-  await press('Save changes');
+  await pressButton('Save changes');
   await app.restart('/jobs/job-1/quote');
 
   expect(getPreviewHtml()).toContain('Northside Heating');
@@ -32,7 +32,7 @@ test('a changed business name reaches a draft’s quote', async () => {
 test('leaving changed business details asks first', async () => {
   await renderApp({ url: '/settings/business' });
   typeText('Business name', 'Northside Heating');
-  await press('Back');
+  await pressButton('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -45,7 +45,7 @@ test.each([
   async (answer, currency) => {
     const app = await renderApp({ jobs: [buildJob()], url: '/settings/business' });
     await chooseEuros();
-    await press(answer);
+    await pressButton(answer);
 
     expect((await app.readDatabase()).jobs['job-1']).toMatchObject({
       currency,
@@ -57,8 +57,8 @@ test.each([
 test('a new job starts from the defaults', async () => {
   await renderApp({ url: '/settings/defaults' });
   typeText('Target margin', '40');
-  await press('Save changes');
-  await press('New job');
+  await pressButton('Save changes');
+  await pressButton('New job');
 
   expect(getInput('Target margin')).toHaveDisplayValue('40');
 });
@@ -66,11 +66,11 @@ test('a new job starts from the defaults', async () => {
 test('raising the next quote number to 15422 gives Q-15422', async () => {
   await renderApp({ url: '/settings/defaults' });
   typeText('Next quote number', '15422');
-  await press('Save changes');
-  await press('Use this number');
-  await press('New job');
+  await pressButton('Save changes');
+  await pressButton('Use this number');
+  await pressButton('New job');
   await enterJobDetails();
-  await press('Save job');
+  await pressButton('Save job');
 
   expect(screen.getByText('Quote Q-15422')).toBeOnTheScreen();
 });
@@ -85,8 +85,8 @@ test('the next quote number cannot go back to a used one', async () => {
 test('a picked logo is embedded in the quote', async () => {
   const app = await renderApp({ jobs: [buildJob()], url: '/settings/business' });
   app.services.files.pickedFile = buildPickedFile('image');
-  await press('Add your logo');
-  await press('Save changes');
+  await pressButton('Add your logo');
+  await pressButton('Save changes');
   await app.restart('/jobs/job-1/quote');
 
   expect(getPreviewHtml()).toContain('src="data:image/png;base64,AAAA"');
@@ -96,14 +96,14 @@ test('an unreadable image is refused with its cause', async () => {
   const { services } = await renderApp({ url: '/settings/business' });
   services.files.pickedFile = buildPickedFile('not an image');
   services.images.encodeImage = () => Promise.reject(new Error('Simulated decoding failure'));
-  await press('Add your logo');
+  await pressButton('Add your logo');
 
   expect(screen.getByText(/not an image this phone can read/)).toBeOnTheScreen();
 });
 
 test('Pro exports every job as CSV', async () => {
   const { services } = await renderApp({ jobs: buildJobs(2), isPro: true, url: '/settings' });
-  await press(/^Export jobs as CSV/);
+  await pressButton(/^Export jobs as CSV/);
 
   expect(services.files.sharedFiles[0].text).toMatch(
     /^\uFEFFReference,.*\r\nQ-0001,.*\r\nQ-0002,.*\r\n$/,
@@ -113,7 +113,7 @@ test('Pro exports every job as CSV', async () => {
 test('a failed export says so and shares nothing', async () => {
   const { services } = await renderApp({ jobs: buildJobs(2), isPro: true, url: '/settings' });
   services.files.failsWrites = true;
-  await press(/^Export jobs as CSV/);
+  await pressButton(/^Export jobs as CSV/);
 
   expect(screen.getByText('Jobs not exported')).toBeOnTheScreen();
   expect(services.files.sharedFiles).toEqual([]);

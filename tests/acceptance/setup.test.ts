@@ -2,11 +2,11 @@ import { screen } from 'expo-router/testing-library';
 
 import { GERMAN_LOCALE } from '../support/locales';
 import { renderApp } from '../support/render-app';
-import { getInput, press, typeText } from '../support/user-actions';
+import { getInput, pressButton, typeText } from '../support/user-actions';
 
 test('setup requires the business name', async () => {
   const app = await renderApp({ business: null });
-  await press('Save and start');
+  await pressButton('Save and start');
 
   expect(screen.getByText('Enter your business name')).toBeOnTheScreen();
   expect((await app.readDatabase()).business).toBeNull();
@@ -21,9 +21,9 @@ test('setup takes the currency and tax label from the region', async () => {
 
 test('a currency can be found by its name', async () => {
   await renderApp({ business: null });
-  await press(/^Currency, /);
+  await pressButton(/^Currency, /);
   typeText('Search currencies', 'swiss');
-  await press(/^CHF/);
+  await pressButton(/^CHF/);
 
   expect(screen.getByRole('button', { name: 'Currency, CHF' })).toBeOnTheScreen();
 });
@@ -32,7 +32,7 @@ test('a failed write keeps the setup form open with its values', async () => {
   const { services } = await renderApp({ business: null });
   services.storage.failsWrites = true;
   typeText('Business name', 'Northside Plumbing');
-  await press('Save and start');
+  await pressButton('Save and start');
 
   expect(screen.getByText('Business not saved')).toBeOnTheScreen();
   expect(getInput('Business name')).toHaveDisplayValue('Northside Plumbing');
@@ -41,7 +41,7 @@ test('a failed write keeps the setup form open with its values', async () => {
 test('setup is not shown again after a restart', async () => {
   const app = await renderApp({ business: null });
   typeText('Business name', 'Northside Plumbing');
-  await press('Save and start');
+  await pressButton('Save and start');
   await app.restart();
 
   expect(screen.getByText('Price your first job')).toBeOnTheScreen();

@@ -3,7 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { buildJob, buildJobs } from '../support/builders';
 import { addCost, enterJobDetails } from '../support/editor-actions';
 import { renderApp } from '../support/render-app';
-import { advanceTime, getInput, press, typeText } from '../support/user-actions';
+import { advanceTime, getInput, pressButton, typeText } from '../support/user-actions';
 
 async function killDuringNewJob(options) {
   const app = await renderApp({ url: '/jobs/new', ...options });
@@ -15,7 +15,7 @@ async function killDuringNewJob(options) {
 
 test('the next launch continues an estimate that was open at a kill', async () => {
   await killDuringNewJob();
-  await press('Continue');
+  await pressButton('Continue');
 
   expect(getInput('Job title')).toHaveDisplayValue('Fix leaking tap');
   expect(screen.getByLabelText('Estimated cost, £100.00')).toBeOnTheScreen();
@@ -39,8 +39,8 @@ test('moving to the background stores the estimate at once', async () => {
 
 test('saving a continued estimate deletes the unsaved estimate', async () => {
   const app = await killDuringNewJob();
-  await press('Continue');
-  await press('Save job');
+  await pressButton('Continue');
+  await pressButton('Save job');
   await advanceTime(1000);
 
   expect((await app.readDatabase()).unsavedEstimates).toEqual({});
@@ -48,8 +48,8 @@ test('saving a continued estimate deletes the unsaved estimate', async () => {
 
 test('the offer can be discarded from Jobs', async () => {
   const app = await killDuringNewJob();
-  await press('Discard');
-  await press('Discard');
+  await pressButton('Discard');
+  await pressButton('Discard');
 
   expect((await app.readDatabase()).unsavedEstimates).toEqual({});
 });
@@ -58,8 +58,8 @@ test('discarding in the editor leaves nothing to continue', async () => {
   const app = await renderApp({ url: '/jobs/new' });
   typeText('Job title', 'Fix leaking tap');
   await advanceTime(1000);
-  await press('Close');
-  await press('Discard');
+  await pressButton('Close');
+  await pressButton('Discard');
   await advanceTime(1000);
 
   expect((await app.readDatabase()).unsavedEstimates).toEqual({});
@@ -67,7 +67,7 @@ test('discarding in the editor leaves nothing to continue', async () => {
 
 test('starting another job keeps the earlier unsaved estimate', async () => {
   const app = await killDuringNewJob();
-  await press('New job');
+  await pressButton('New job');
   typeText('Job title', 'Second job');
   await advanceTime(1000);
   await app.restart();
@@ -80,7 +80,7 @@ test('unsaved changes to a stored job reopen in its editor', async () => {
   typeText('Job title', 'New title');
   await advanceTime(1000);
   await app.restart();
-  await press('Continue');
+  await pressButton('Continue');
 
   expect(screen.getByText('Edit Q-0001')).toBeOnTheScreen();
   expect(getInput('Job title')).toHaveDisplayValue('New title');
@@ -92,8 +92,8 @@ test('an edit that a lapse of Pro interrupts resumes after a purchase', async ()
   await advanceTime(1000);
   app.services.billing.expireSubscription();
   await app.returnToForeground();
-  await press('Unlock with Pro');
-  await press(/^Get Pro/);
+  await pressButton('Unlock with Pro');
+  await pressButton(/^Get Pro/);
 
   expect(getInput('Job title')).toHaveDisplayValue('New title');
 });

@@ -1,4 +1,4 @@
-import { expect, getButton, openApp, press, test } from './support';
+import { expect, getButton, openApp, pressButton, test } from './support';
 
 const MIN_TARGET_SIZE = 48;
 const CONTROL_SELECTOR = 'input, textarea, button, [role="slider"], [tabindex="0"]';
@@ -52,11 +52,11 @@ for (const [path, sheetButtons] of Object.entries(SCREENS)) {
     await expect.poll(() => findControlFaults(page)).toEqual([]);
 
     for (const buttonName of sheetButtons) {
-      await press(page, buttonName);
+      await pressButton(page, buttonName);
       await expect(page.getByRole('heading')).toHaveCount(1);
       await getButton(page, 'Close').hover();
       await expect.poll(() => findControlFaults(page)).toEqual([]);
-      await press(page, 'Close');
+      await pressButton(page, 'Close');
     }
   });
 }

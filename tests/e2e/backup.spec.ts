@@ -1,17 +1,17 @@
-import { expect, openApp, pickFile, press, receiveSharedFile, test } from './support';
+import { expect, openApp, pickFile, pressButton, receiveSharedFile, test } from './support';
 
 test('a backup saved with a byte order mark and CRLF restores on a new phone', async ({ page }) => {
   await openApp(page, { sampleData: 'typicalYear', path: '/settings/backup' });
-  await press(page, 'Back up now');
+  await pressButton(page, 'Back up now');
   const { fileName, content } = await receiveSharedFile(page);
 
   await openApp(page, { sampleData: 'freshInstall' });
-  await press(page, 'Restore a backup');
+  await pressButton(page, 'Restore a backup');
   await pickFile(page, 'Choose a backup file', {
     name: fileName,
     content: `\uFEFF${content.replaceAll('\n', '\r\n')}`,
   });
-  await press(page, 'Restore this backup');
+  await pressButton(page, 'Restore this backup');
 
   await expect(page.getByRole('radio', { name: 'All, 40' })).toBeVisible();
 });

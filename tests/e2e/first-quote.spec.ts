@@ -6,7 +6,7 @@ import {
   getButton,
   getInput,
   openApp,
-  press,
+  pressButton,
   printToPdf,
   receiveSharedFile,
   restartApp,
@@ -22,9 +22,9 @@ test('a new user prices the bathroom refit, shares its PDF and finds it after a 
     'Labour rate': '35',
     'Tax rate': '20',
   });
-  await press(page, 'Save and start');
+  await pressButton(page, 'Save and start');
 
-  await press(page, 'New job');
+  await pressButton(page, 'New job');
   await enterJobDetails(page, 'Bathroom refit', 'Fenwick Lettings');
   await addCost(page, 'Add labour', { Hours: '64' });
   await addCost(page, 'Add material', {
@@ -43,9 +43,9 @@ test('a new user prices the bathroom refit, shares its PDF and finds it after a 
   await addCost(page, 'Add other cost', { 'Cost each': '280' });
   await addCost(page, 'Add other cost', { 'Cost each': '220' });
   await addCost(page, 'Add overhead', { 'Cost each': '150' });
-  await press(page, 'Save job');
-  await press(page, 'Share');
-  await press(page, 'I understand');
+  await pressButton(page, 'Save job');
+  await pressButton(page, 'Share');
+  await pressButton(page, 'I understand');
 
   const file = await receiveSharedFile(page);
   const pdf = await printToPdf(page, file);
@@ -62,17 +62,17 @@ test('a new user prices the bathroom refit, shares its PDF and finds it after a 
 test('a day-rate freelancer who charges no tax gets a PDF with no tax row', async ({ page }) => {
   await openApp(page, { sampleData: 'freshInstall' });
   await fillFields(page, { 'Business name': 'Asha Rao Design' });
-  await press(page, 'Save and start');
+  await pressButton(page, 'Save and start');
 
-  await press(page, 'New job');
+  await pressButton(page, 'New job');
   await enterJobDetails(page, 'Shop signage', 'Old Mill Café');
-  await press(page, 'Add labour');
-  await press(page, 'Unit, Hours');
+  await pressButton(page, 'Add labour');
+  await pressButton(page, 'Unit, Hours');
   await fillFields(page, { Days: '3', 'Day rate': '300' });
-  await press(page, 'Add £900.00');
-  await press(page, 'Save job');
-  await press(page, 'Share');
-  await press(page, 'I understand');
+  await pressButton(page, 'Add £900.00');
+  await pressButton(page, 'Save job');
+  await pressButton(page, 'Share');
+  await pressButton(page, 'I understand');
 
   const pdf = await printToPdf(page, await receiveSharedFile(page));
   expect(pdf.text).toContain('£1,200.00');
@@ -83,9 +83,9 @@ test('a call-out at 95 all in needs no cost line', async ({ page }) => {
   await openApp(page, { path: '/jobs/new' });
   await enterJobDetails(page, 'Call-out', 'Mrs Patel');
   await fillFields(page, { 'Client total': '95' });
-  await press(page, 'Save job');
-  await press(page, 'Share');
-  await press(page, 'I understand');
+  await pressButton(page, 'Save job');
+  await pressButton(page, 'Share');
+  await pressButton(page, 'I understand');
 
   const pdf = await printToPdf(page, await receiveSharedFile(page));
   expect(pdf.text).toMatch(/Call-out £79\.17[^]*£15\.83[^]*£95\.00/);
@@ -105,7 +105,7 @@ test('dragging the margin ruler changes the margin', async ({ page }) => {
 test('on a small phone, a missing business name is scrolled into view', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp(page, { sampleData: 'freshInstall' });
-  await press(page, 'Save and start');
+  await pressButton(page, 'Save and start');
 
   await expect(page.getByText('Enter your business name')).toBeInViewport();
 });

@@ -3,7 +3,7 @@ import {
   fillFields,
   expect,
   openApp,
-  press,
+  pressButton,
   printToPdf,
   receiveSharedFile,
   test,
@@ -11,7 +11,7 @@ import {
 
 async function printQuote(page, jobId) {
   await openApp(page, { sampleData: 'awkwardContent', plan: 'pro', path: `/jobs/${jobId}/quote` });
-  await press(page, 'Share');
+  await pressButton(page, 'Share');
   return printToPdf(page, await receiveSharedFile(page));
 }
 
@@ -53,10 +53,10 @@ test('six items with a deposit and terms fit on one page', async ({ page }) => {
     path: '/jobs/new?copyOf=flat-4-bathroom',
   });
   await fillFields(page, { Deposit: '30' });
-  await press(page, 'Save job');
+  await pressButton(page, 'Save job');
   await chooseOption(page, 'Each item');
   await expect(page.getByRole('radio', { name: 'Each item' })).toBeChecked();
-  await press(page, 'Share');
+  await pressButton(page, 'Share');
 
   expect((await printToPdf(page, await receiveSharedFile(page))).pageCount).toBe(1);
 });

@@ -3,7 +3,7 @@ import {
   getButton,
   getScheduledNotifications,
   openApp,
-  press,
+  pressButton,
   simulateNotificationTap,
   simulateSearchRequest,
   test,
@@ -19,9 +19,9 @@ test('a search request from the scenario controls opens its results', async ({ p
 
 test('tapping a scheduled notification opens its job', async ({ page }) => {
   await openApp(page, { sampleData: 'threeJobs', plan: 'pro', path: '/jobs/washroom' });
-  await press(page, /^Reminder, /);
-  await press(page, /^Remind me/);
-  await press(page, 'Back');
+  await pressButton(page, /^Reminder, /);
+  await pressButton(page, /^Remind me/);
+  await pressButton(page, 'Back');
   const [{ jobId }] = await getScheduledNotifications(page);
   await simulateNotificationTap(page, jobId);
 

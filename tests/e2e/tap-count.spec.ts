@@ -1,4 +1,4 @@
-import { expect, getInput, openApp, press, test } from './support';
+import { expect, getInput, openApp, pressButton, test } from './support';
 
 /** Opens Jobs and counts every click from then on. */
 async function openJobsAndCountTaps(page) {
@@ -22,32 +22,32 @@ async function typeIntoFocusedField(page, label, text) {
 
 test('a repeat of an earlier job takes at most 5 taps', async ({ page }) => {
   await openJobsAndCountTaps(page);
-  await press(page, /^Refit staff washroom/);
-  await press(page, 'Duplicate job');
-  await press(page, 'Save job');
-  await press(page, 'Share');
+  await pressButton(page, /^Refit staff washroom/);
+  await pressButton(page, 'Duplicate job');
+  await pressButton(page, 'Save job');
+  await pressButton(page, 'Share');
 
   expect(await readTapCountAtShareSheet(page)).toBeLessThanOrEqual(5);
 });
 
 test('a new client’s job with four saved costs takes at most 16 taps', async ({ page }) => {
   await openJobsAndCountTaps(page);
-  await press(page, 'New job');
+  await pressButton(page, 'New job');
   await typeIntoFocusedField(page, 'Job title', 'New bathroom');
-  await press(page, /^Client, /);
+  await pressButton(page, /^Client, /);
   await typeIntoFocusedField(page, 'Client name', 'Mrs Patel');
-  await press(page, 'Done');
+  await pressButton(page, 'Done');
 
-  await press(page, 'Add labour');
+  await pressButton(page, 'Add labour');
   const descriptions = ['Fit suite', '15 mm copper', 'Van and', 'Skip hire'];
   for (const description of descriptions) {
     await typeIntoFocusedField(page, 'Description', description);
-    await press(page, new RegExp(`^Use ${description}`));
+    await pressButton(page, new RegExp(`^Use ${description}`));
     await typeIntoFocusedField(page, description === 'Fit suite' ? 'Hours' : 'Quantity', '2');
-    await press(page, description === descriptions.at(-1) ? /^Add £/ : 'Add another');
+    await pressButton(page, description === descriptions.at(-1) ? /^Add £/ : 'Add another');
   }
-  await press(page, 'Save job');
-  await press(page, 'Share');
+  await pressButton(page, 'Save job');
+  await pressButton(page, 'Share');
 
   expect(await readTapCountAtShareSheet(page)).toBeLessThanOrEqual(16);
 });

@@ -1,4 +1,4 @@
-import { expect, getInput, openApp, press, test } from './support';
+import { expect, getInput, openApp, pressButton, test } from './support';
 
 const EDITOR = { sampleData: 'threeJobs', path: '/jobs/washroom/edit' };
 
@@ -8,7 +8,7 @@ for (const [rowName, label] of [
 ]) {
   test(`text is inserted at the caret in ${label}`, async ({ page }) => {
     await openApp(page, EDITOR);
-    await press(page, rowName);
+    await pressButton(page, rowName);
     await getInput(page, label).click();
     await page.keyboard.press('Control+Home');
     await page.keyboard.type('The quick brown fox ');

@@ -6,7 +6,7 @@ import {
   fillFields,
   getButton,
   openApp,
-  press,
+  pressButton,
   restartApp,
   scrollToText,
   test,
@@ -43,7 +43,7 @@ test('a large price', async ({ page }) => {
 
 test('a large loss', async ({ page }) => {
   await openApp(page, { ...AWKWARD, path: '/jobs/large-total' });
-  await press(page, 'Mark as completed');
+  await pressButton(page, 'Mark as completed');
   await confirmDialog(page);
   await getButton(page, 'See what it cost').waitFor();
   await restartApp(page, '/insights');
@@ -66,13 +66,13 @@ test('euros on a German phone', async ({
   });
   await openApp(page, { sampleData: 'freshInstall' });
   await fillFields(page, { 'Business name': 'Müller Sanitär', 'Tax rate': '19' });
-  await press(page, 'Save and start');
-  await press(page, 'New job');
+  await pressButton(page, 'Save and start');
+  await pressButton(page, 'New job');
   await enterJobDetails(page, 'Bad sanieren', 'Bäckerei Schön');
   await addCost(page, 'Add labour', { Hours: '37,5', 'Hourly rate': '62,50' });
   await scrollToText(page, 'Suggested price');
   await captureScreen(page, 'awkward-german-price');
-  await press(page, 'Add material');
+  await pressButton(page, 'Add material');
   await fillFields(page, { 'Cost each': '2.375' });
   await captureScreen(page, 'awkward-german-ambiguous');
   await page.close();

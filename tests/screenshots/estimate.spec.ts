@@ -5,7 +5,7 @@ import {
   fillFields,
   getButton,
   openApp,
-  press,
+  pressButton,
   PRO_YEAR,
   receiveSharedFile,
   restartApp,
@@ -16,48 +16,48 @@ import {
 test('a first job', async ({ page }) => {
   await openApp(page, { path: '/jobs/new' });
   await captureScreen(page, 'editor-new');
-  await press(page, 'Save job');
+  await pressButton(page, 'Save job');
   await captureScreen(page, 'editor-errors');
   await enterJobDetails(page, 'Fix leaking tap', 'Mrs Patel');
-  await press(page, 'Add labour');
+  await pressButton(page, 'Add labour');
   await captureScreen(page, 'cost-sheet-labour');
   await fillFields(page, { Hours: '10001', 'Hourly rate': '5o' });
   await captureScreen(page, 'cost-sheet-errors');
   await fillFields(page, { Hours: '2', 'Hourly rate': '50' });
-  await press(page, 'Add another');
+  await pressButton(page, 'Add another');
   await captureScreen(page, 'cost-sheet-added');
-  await press(page, 'Done');
-  await press(page, 'Close');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Close');
   await captureScreen(page, 'editor-discard-dialog');
   await restartApp(page);
   await captureScreen(page, 'jobs-unsaved-estimate');
-  await press(page, 'Continue');
-  await press(page, 'Save job');
-  await press(page, 'Share');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Save job');
+  await pressButton(page, 'Share');
   await captureScreen(page, 'quote-disclaimer');
-  await press(page, 'I understand');
+  await pressButton(page, 'I understand');
   await receiveSharedFile(page);
   await captureScreen(page, 'quote-mark-as-sent');
-  await press(page, 'Mark as sent');
+  await pressButton(page, 'Mark as sent');
   await captureScreen(page, 'quote-sent-toast');
-  await press(page, 'Back');
+  await pressButton(page, 'Back');
   await captureScreen(page, 'jobs-tip');
 });
 
 test('an existing estimate', async ({ page }) => {
   await openApp(page, { ...PRO_YEAR, path: '/jobs/washroom/edit' });
   await captureScreen(page, 'editor');
-  await press(page, 'Add material');
+  await pressButton(page, 'Add material');
   await fillFields(page, { Quantity: '4', 'Cost each': '11.40' });
   await captureScreen(page, 'cost-sheet');
-  await press(page, 'Close');
-  await press(page, 'Discard');
-  await press(page, /^Client, /);
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Discard');
+  await pressButton(page, /^Client, /);
   await captureScreen(page, 'editor-chosen-client-sheet');
-  await press(page, 'Done');
-  await press(page, /^Scope, /);
+  await pressButton(page, 'Done');
+  await pressButton(page, /^Scope, /);
   await captureScreen(page, 'editor-scope-sheet');
-  await press(page, 'Done');
+  await pressButton(page, 'Done');
   await scrollToText(page, 'Price');
   await captureScreen(page, 'editor-price');
   await fillFields(page, { 'Client total': '950.01', Deposit: '30' });
@@ -70,43 +70,43 @@ test('an existing estimate', async ({ page }) => {
 
 test('choosing a client', async ({ page }) => {
   await openApp(page, { ...PRO_YEAR, path: '/jobs/new' });
-  await press(page, /^Client, /);
+  await pressButton(page, /^Client, /);
   await captureScreen(page, 'editor-client-sheet');
 });
 
 test('changing a sent quote', async ({ page }) => {
   await openApp(page, { ...PRO_YEAR, path: '/jobs/washroom' });
-  await press(page, 'Edit estimate');
-  await press(page, /^Waste removal/);
+  await pressButton(page, 'Edit estimate');
+  await pressButton(page, /^Waste removal/);
   await captureScreen(page, 'cost-sheet-edit');
-  await press(page, 'Remove');
+  await pressButton(page, 'Remove');
   await captureScreen(page, 'editor-undo-toast');
-  await press(page, 'Undo');
+  await pressButton(page, 'Undo');
   await fillFields(page, { 'Your price': '1400' });
-  await press(page, 'Save job');
+  await pressButton(page, 'Save job');
   await captureScreen(page, 'editor-sent-warning');
-  await press(page, 'Save changes');
+  await pressButton(page, 'Save changes');
   await captureScreen(page, 'job-changed');
-  await press(page, 'Share the new quote');
+  await pressButton(page, 'Share the new quote');
   await captureScreen(page, 'quote-revision');
-  await press(page, 'Back');
-  await press(page, /^Original quote/);
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Original quote/);
   await captureScreen(page, 'quote-from-history');
 });
 
 test('a failed save', async ({ page }) => {
   await openApp(page, { ...PRO_YEAR, path: '/jobs/outside-tap/edit', storageFault: 'writesFail' });
-  await press(page, 'Save job');
+  await pressButton(page, 'Save job');
   await captureScreen(page, 'editor-save-failed');
 });
 
 test('quote preview', async ({ page }) => {
   await openApp(page, { ...PRO_YEAR, path: '/jobs/new?copyOf=washroom', fileFault: 'pdfFails' });
-  await press(page, 'Save job');
+  await pressButton(page, 'Save job');
   await getButton(page, 'Share').waitFor();
   await captureScreen(page, 'quote');
   await chooseOption(page, 'Each item');
-  await press(page, 'Share');
+  await pressButton(page, 'Share');
   await captureScreen(page, 'quote-retry-toast');
 });
 

@@ -4,7 +4,7 @@ import {
   chooseOption,
   fillFields,
   openApp,
-  press,
+  pressButton,
   PRO_YEAR,
   scrollToText,
   test,
@@ -22,7 +22,7 @@ test('a year of jobs', async ({ page }) => {
   await captureScreen(page, 'jobs');
   await fillFields(page, { 'Search jobs, clients or quotes': 'zzz' });
   await captureScreen(page, 'jobs-no-match');
-  await press(page, 'Clear search');
+  await pressButton(page, 'Clear search');
   await advanceClock(page, 31 * DAY_MS);
   await captureScreen(page, 'jobs-backup-prompt');
 });
@@ -36,52 +36,52 @@ test('an empty filter', async ({ page }) => {
 test('locked jobs', async ({ page }) => {
   await openApp(page, { sampleData: 'fiveJobs', plan: 'expired' });
   await captureScreen(page, 'jobs-locked');
-  await press(page, /^Kitchen pipework/);
+  await pressButton(page, /^Kitchen pipework/);
   await captureScreen(page, 'job-locked');
-  await press(page, 'View estimate');
+  await pressButton(page, 'View estimate');
   await captureScreen(page, 'editor-locked');
-  await press(page, 'Close');
-  await press(page, 'View actuals');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'View actuals');
   await captureScreen(page, 'actuals-locked');
 });
 
 test('job detail', async ({ page }) => {
   await openApp(page, { ...PRO_YEAR, path: '/jobs/washroom' });
   await captureScreen(page, 'job');
-  await press(page, 'Mark as completed');
+  await pressButton(page, 'Mark as completed');
   await captureScreen(page, 'job-status-dialog');
-  await press(page, 'Not yet');
-  await press(page, 'Delete job');
+  await pressButton(page, 'Not yet');
+  await pressButton(page, 'Delete job');
   await captureScreen(page, 'job-delete-dialog');
-  await press(page, 'Keep job');
-  await press(page, /^Deadline, /);
+  await pressButton(page, 'Keep job');
+  await pressButton(page, /^Deadline, /);
   await captureScreen(page, 'job-deadline-sheet');
-  await press(page, 'Close');
-  await press(page, /^Notes, /);
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Notes, /);
   await captureScreen(page, 'job-notes-sheet');
-  await press(page, 'Close');
+  await pressButton(page, 'Close');
   await scrollToText(page, 'History');
   await captureScreen(page, 'job-history');
 });
 
 test('reminders', async ({ page }) => {
   await openApp(page, { ...PRO_YEAR, path: '/jobs/washroom', notificationPermission: 'denied' });
-  await press(page, /^Reminder, /);
+  await pressButton(page, /^Reminder, /);
   await captureScreen(page, 'reminder-sheet');
-  await press(page, /^Remind me/);
+  await pressButton(page, /^Remind me/);
   await captureScreen(page, 'reminder-permission-denied');
-  await press(page, /^Reminder, /);
+  await pressButton(page, /^Reminder, /);
   await captureScreen(page, 'reminder-edit-sheet');
 });
 
 test('a sent quote that expires and is declined', async ({ page }) => {
   await openApp(page, { sampleData: 'threeJobs', path: '/jobs/flat-4-bathroom' });
   await captureScreen(page, 'job-sent-reminder-due');
-  await press(page, 'Mark as done');
+  await pressButton(page, 'Mark as done');
   await advanceClock(page, 31 * DAY_MS);
   await captureScreen(page, 'job-expired');
-  await press(page, 'Declined');
-  await press(page, 'Mark as declined');
+  await pressButton(page, 'Declined');
+  await pressButton(page, 'Mark as declined');
   await captureScreen(page, 'job-declined');
 });
 
@@ -89,9 +89,9 @@ test('clients', async ({ page }) => {
   await openApp(page, { ...PRO_YEAR, path: '/clients' });
   await captureScreen(page, 'clients');
   await fillFields(page, { 'Search clients': 'harb' });
-  await press(page, /^Harbour Bakery/);
+  await pressButton(page, /^Harbour Bakery/);
   await captureScreen(page, 'client');
-  await press(page, 'Edit client');
+  await pressButton(page, 'Edit client');
   await captureScreen(page, 'client-edit-sheet');
 });
 
@@ -102,9 +102,9 @@ test('no clients', async ({ page }) => {
 
 test('a client without jobs', async ({ page }) => {
   await openApp(page, { sampleData: 'threeJobs', path: '/jobs/outside-tap' });
-  await press(page, 'Delete job');
-  await press(page, 'Delete job');
+  await pressButton(page, 'Delete job');
+  await pressButton(page, 'Delete job');
   await page.getByRole('tab', { name: 'Clients' }).click();
-  await press(page, /^Old Mill/);
+  await pressButton(page, /^Old Mill/);
   await captureScreen(page, 'client-without-jobs');
 });

@@ -1,4 +1,12 @@
-import { captureScreen, fillFields, openApp, press, PRO_YEAR, scrollToText, test } from './support';
+import {
+  captureScreen,
+  fillFields,
+  openApp,
+  pressButton,
+  PRO_YEAR,
+  scrollToText,
+  test,
+} from './support';
 
 const SCREENS = {
   jobs: '/',
@@ -26,9 +34,9 @@ test('large text sheet and dialog', async ({ page }) => {
   await openApp(page, { ...PRO_YEAR, textSize: 'largest', path: '/jobs/washroom/edit' });
   await scrollToText(page, 'Estimated cost');
   await captureScreen(page, 'large-text-price');
-  await press(page, 'Add material');
+  await pressButton(page, 'Add material');
   await fillFields(page, { 'Cost each': '11.40' });
   await captureScreen(page, 'large-text-cost-sheet');
-  await press(page, 'Close');
+  await pressButton(page, 'Close');
   await captureScreen(page, 'large-text-dialog');
 });

@@ -1,12 +1,12 @@
-import { captureScreen, fillFields, openApp, press, PRO_YEAR, test } from './support';
+import { captureScreen, fillFields, openApp, pressButton, PRO_YEAR, test } from './support';
 
 test('business setup', async ({ page }) => {
   await openApp(page, { sampleData: 'freshInstall' });
   await captureScreen(page, 'setup');
   await fillFields(page, { 'Tax rate': '120' });
-  await press(page, 'Save and start');
+  await pressButton(page, 'Save and start');
   await captureScreen(page, 'setup-errors');
-  await press(page, /^Currency, /);
+  await pressButton(page, /^Currency, /);
   await captureScreen(page, 'setup-currency-sheet');
   await fillFields(page, { 'Search currencies': 'doubloon' });
   await captureScreen(page, 'setup-currency-no-match');
@@ -14,7 +14,7 @@ test('business setup', async ({ page }) => {
 
 test('restore on first run', async ({ page }) => {
   await openApp(page, { sampleData: 'freshInstall' });
-  await press(page, 'Restore a backup');
+  await pressButton(page, 'Restore a backup');
   await captureScreen(page, 'setup-restore');
 });
 
@@ -32,7 +32,7 @@ for (const [storageFault, name] of Object.entries({
 test('a corrupt record', async ({ page }) => {
   await openApp(page, { sampleData: 'threeJobs', storageFault: 'corruptRecord' });
   await captureScreen(page, 'recovery-corrupt');
-  await press(page, 'Continue with the rest');
+  await pressButton(page, 'Continue with the rest');
   await captureScreen(page, 'recovery-corrupt-dialog');
 });
 

@@ -3,7 +3,7 @@ import {
   confirmDialog,
   getButton,
   openApp,
-  press,
+  pressButton,
   PRO_YEAR,
   restartApp,
   scrollToText,
@@ -25,13 +25,13 @@ test('actuals on the free plan', async ({ page }) => {
 
 test('no actuals', async ({ page }) => {
   await openApp(page, { sampleData: 'threeJobs', plan: 'pro', path: '/jobs/flat-4-bathroom' });
-  await press(page, 'Mark as accepted');
+  await pressButton(page, 'Mark as accepted');
   await confirmDialog(page);
-  await press(page, 'Mark as completed');
+  await pressButton(page, 'Mark as completed');
   await confirmDialog(page);
   await getButton(page, 'Later').waitFor();
   await captureScreen(page, 'job-actuals-offer');
-  await press(page, 'Record actuals');
+  await pressButton(page, 'Record actuals');
   await captureScreen(page, 'actuals-empty');
   await restartApp(page, '/insights');
   await captureScreen(page, 'insights-empty');
@@ -39,17 +39,17 @@ test('no actuals', async ({ page }) => {
 
 test('insights', async ({ page }) => {
   await openApp(page, { ...PRO_YEAR, path: '/jobs/washroom' });
-  await press(page, 'Mark as completed');
+  await pressButton(page, 'Mark as completed');
   await confirmDialog(page);
   await getButton(page, 'See what it cost').waitFor();
   await restartApp(page, '/insights');
   await captureScreen(page, 'insights');
   await scrollToText(page, 'Jobs that ran over most');
   await captureScreen(page, 'insights-overruns');
-  await press(page, /^Jobs with/);
+  await pressButton(page, /^Jobs with/);
   await captureScreen(page, 'insights-incomplete-sheet');
-  await press(page, 'Close');
-  await press(page, /^Period, /);
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Period, /);
   await captureScreen(page, 'insights-period-sheet');
 });
 
@@ -61,16 +61,16 @@ test('insights on the free plan', async ({ page }) => {
 test('buying Pro', async ({ page }) => {
   await openApp(page, { sampleData: 'threeJobs', path: '/jobs/new' });
   await captureScreen(page, 'paywall');
-  await press(page, 'Restore purchases');
+  await pressButton(page, 'Restore purchases');
   await captureScreen(page, 'paywall-nothing-to-restore');
   await updateScenario(page, { billingOutcome: 'refuse' });
-  await press(page, /^Get Pro/);
+  await pressButton(page, /^Get Pro/);
   await captureScreen(page, 'paywall-cancelled');
   await updateScenario(page, { billingOutcome: 'unreachable' });
-  await press(page, /^Get Pro/);
+  await pressButton(page, /^Get Pro/);
   await captureScreen(page, 'paywall-failed');
   await updateScenario(page, { billingOutcome: 'slow' });
-  await press(page, /^Get Pro/);
+  await pressButton(page, /^Get Pro/);
   await captureScreen(page, 'paywall-purchasing');
   await page.getByText('Welcome to Pro').waitFor();
   await captureScreen(page, 'paywall-success');

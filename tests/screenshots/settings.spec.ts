@@ -6,7 +6,7 @@ import {
   getButton,
   openApp,
   pickFile,
-  press,
+  pressButton,
   PRO_YEAR,
   receiveSharedFile,
   restartApp,
@@ -16,14 +16,14 @@ import {
 test('settings', async ({ page }) => {
   await openApp(page, { ...PRO_YEAR, path: '/settings', fileFault: 'exportFails' });
   await captureScreen(page, 'settings');
-  await press(page, /^Export jobs as CSV/);
+  await pressButton(page, /^Export jobs as CSV/);
   await captureScreen(page, 'settings-export-failed');
 });
 
 test('settings on the free plan', async ({ page }) => {
   await openApp(page, { path: '/settings' });
   await captureScreen(page, 'settings-free');
-  await press(page, /^Saved costs/);
+  await pressButton(page, /^Saved costs/);
   await captureScreen(page, 'saved-costs-empty');
 });
 
@@ -36,12 +36,12 @@ test('business details', async ({ page }) => {
     content: readFileSync('assets/icon.png'),
   });
   await captureScreen(page, 'business');
-  await press(page, /^Currency, /);
+  await pressButton(page, /^Currency, /);
   await fillFields(page, { 'Search currencies': 'euro' });
-  await press(page, /^EUR/);
-  await press(page, 'Save changes');
+  await pressButton(page, /^EUR/);
+  await pressButton(page, 'Save changes');
   await captureScreen(page, 'business-currency-dialog');
-  await press(page, 'Only new jobs');
+  await pressButton(page, 'Only new jobs');
   await page.getByText('Changes saved').waitFor();
   await restartApp(page, '/jobs/outside-tap/quote');
   await captureScreen(page, 'quote-with-logo');
@@ -51,21 +51,21 @@ test('defaults', async ({ page }) => {
   await openApp(page, { ...PRO_YEAR, path: '/settings/defaults' });
   await captureScreen(page, 'defaults');
   await fillFields(page, { 'Next quote number': '15422' });
-  await press(page, 'Save changes');
+  await pressButton(page, 'Save changes');
   await captureScreen(page, 'defaults-number-dialog');
 });
 
 test('saved costs', async ({ page }) => {
   await openApp(page, { ...PRO_YEAR, path: '/settings/saved-costs' });
   await captureScreen(page, 'saved-costs');
-  await press(page, /sed on \d+ jobs/);
+  await pressButton(page, /sed on \d+ jobs/);
   await captureScreen(page, 'saved-cost-sheet');
 });
 
 test('backup and restore', async ({ page }) => {
   await openApp(page, { ...PRO_YEAR, path: '/settings/backup' });
   await captureScreen(page, 'backup');
-  await press(page, 'Back up now');
+  await pressButton(page, 'Back up now');
   const { content } = await receiveSharedFile(page);
   await captureScreen(page, 'backup-saved-dialog');
   await openApp(page, { sampleData: 'awkwardContent', path: '/settings/backup' });

@@ -1,21 +1,21 @@
-import { press, typeText } from './user-actions';
+import { pressButton, typeText } from './user-actions';
 
 export async function enterJobDetails(title = 'Refit staff washroom', client = 'Harbour Bakery') {
   typeText('Job title', title);
-  await press(/^Client, /);
+  await pressButton(/^Client, /);
   typeText('Client name', client);
-  await press('Done');
+  await pressButton('Done');
 }
 
 /** Adds a cost through the sheet. `fields` maps input labels to the text to type. */
 export async function addCost(buttonName, fields) {
-  await press(buttonName);
+  await pressButton(buttonName);
   await submitCost(fields);
 }
 
 export async function submitCost(fields) {
   for (const [label, text] of Object.entries(fields)) typeText(label, text);
-  await press(/^Add [£\d]/);
+  await pressButton(/^Add [£\d]/);
 }
 
 /** Enters 10 h at 50, materials 300, overhead 100 and other 100, at a margin of 25 %. */

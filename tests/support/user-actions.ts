@@ -39,17 +39,21 @@ export async function waitUntilIdle() {
 }
 
 /** Presses the first control that has the accessible `name`. */
-export async function press(name, role = 'button') {
+export async function pressControl(role, name) {
   fireEvent.press(screen.getAllByRole(role, { name })[0]);
   await waitUntilIdle();
 }
 
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
 export function chooseOption(name) {
-  return press(name, 'radio');
+  return pressControl('radio', name);
 }
 
 export function openTab(name) {
-  return press(name, /^(tab|button)$/);
+  return pressControl(/^(tab|button)$/, name);
 }
 
 export function getInput(label) {

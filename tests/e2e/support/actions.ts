@@ -6,7 +6,7 @@ export function getButton(page: Page, name: AccessibleName) {
   return page.getByRole('button', { name, exact: true }).first();
 }
 
-export function press(page: Page, name: AccessibleName) {
+export function pressButton(page: Page, name: AccessibleName) {
   return getButton(page, name).click();
 }
 
@@ -28,16 +28,16 @@ export async function fillFields(page: Page, fields: Record<string, string>) {
 }
 
 export async function addCost(page: Page, buttonName: string, fields: Record<string, string>) {
-  await press(page, buttonName);
+  await pressButton(page, buttonName);
   await fillFields(page, fields);
-  await press(page, /^Add [£\d]/);
+  await pressButton(page, /^Add [£\d]/);
 }
 
 export async function enterJobDetails(page: Page, title: string, clientName: string) {
   await fillFields(page, { 'Job title': title });
-  await press(page, /^Client, /);
+  await pressButton(page, /^Client, /);
   await fillFields(page, { 'Client name': clientName });
-  await press(page, 'Done');
+  await pressButton(page, 'Done');
 }
 
 /** Presses the button that opens the file picker, and picks `file`. */
@@ -47,7 +47,7 @@ export async function pickFile(
   file: { name: string; content: string | Buffer },
 ) {
   const fileChooser = page.waitForEvent('filechooser');
-  await press(page, buttonName);
+  await pressButton(page, buttonName);
   await (
     await fileChooser
   ).setFiles({ name: file.name, mimeType: '', buffer: Buffer.from(file.content) });
