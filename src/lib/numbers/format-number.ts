@@ -34,8 +34,8 @@ export function formatQuantity(value: number, locale: DeviceLocale): string {
   return formatTrimmedNumber(value, MAX_QUANTITY_DECIMALS, locale);
 }
 
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Formats `value` for a form field, with no grouping, exponent or rounding. */

@@ -10,7 +10,7 @@ import {
 
 import { sumCostLines, type PricedLine } from './cost-totals';
 
-export interface EstimateInput {
+interface EstimateInput {
   /** Only the lines of phase `estimate` are used. */
   costLines: readonly PricedLine[];
   /** Must be below 100. */
